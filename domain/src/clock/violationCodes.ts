@@ -1,0 +1,1 @@
+export const CLOCK_VIOLATION_CODES = [] as const;

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { companyRecordSchema, idSchema, nameSchema } from '../records/fieldSchemas';
+
+export const companyCodeSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .min(1)
+  .regex(/^[A-Z0-9][A-Z0-9-]{1,19}$/);
+
+export const companySchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  code: companyCodeSchema,
+  allocateByCenter: z.boolean(),
+  locationPolicy: z.enum(['off', 'flag', 'block']),
+  timezone: z.string(),
+});
+export type Company = z.infer<typeof companySchema>;
+
+/** The id is the company code, which makes codes unique. */
+export const companyCodeRecordSchema = companyRecordSchema;

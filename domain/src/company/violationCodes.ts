@@ -1,0 +1,1 @@
+export const COMPANY_VIOLATION_CODES = [] as const;

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import {
+  companyRecordSchema,
+  idSchema,
+  instantSchema,
+  MAX_NAME_LENGTH,
+  nameSchema,
+  weekdaySchema,
+} from '../records/fieldSchemas';
+
+export const ROLES = ['employee', 'manager', 'hr'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const DEFAULT_WORK_WEEKDAYS = [1, 2, 3, 4, 5];
+
+/** The id is the Firebase Auth uid. */
+export const employeeSchema = companyRecordSchema.extend({
+  fullName: nameSchema,
+  email: z.string(),
+  employeeNo: z.string().trim().min(1).max(30),
+  position: z.string().trim().max(MAX_NAME_LENGTH),
+  department: z.string().trim().max(MAX_NAME_LENGTH),
+  defaultCenterId: idSchema.nullable(),
+  managerId: idSchema.nullable(),
+  /** Copied from the manager's record, which an employee cannot read. */
+  managerName: z.string().nullable(),
+  /** The security rules grant a manager access through this list. */
+  reportIds: z.array(idSchema),
+  role: z.enum(ROLES),
+  annualLeaveDays: z.number().min(0).max(366).multipleOf(0.5),
+  /** Earlier values of annualLeaveDays, oldest first, each with the last year that it covers. */
+  pastAllowances: z.array(z.object({ lastYear: z.number().int(), days: z.number() })),
+  workWeekdays: z.array(weekdaySchema).min(1).max(7),
+  active: z.boolean(),
+  invitedAt: instantSchema,
+  firstSignInAt: instantSchema.nullable(),
+  deactivatedAt: instantSchema.nullable(),
+  sortName: z.string(),
+  searchPrefixes: z.array(z.string()),
+});
+export type Employee = z.infer<typeof employeeSchema>;

@@ -1,0 +1,1 @@
+export const EMPLOYEE_VIOLATION_CODES = [] as const;

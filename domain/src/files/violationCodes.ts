@@ -1,0 +1,1 @@
+export const FILE_VIOLATION_CODES = [] as const;

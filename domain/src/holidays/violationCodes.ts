@@ -1,0 +1,1 @@
+export const HOLIDAY_VIOLATION_CODES = [] as const;

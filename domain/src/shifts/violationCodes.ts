@@ -1,0 +1,1 @@
+export const SHIFT_VIOLATION_CODES = [] as const;

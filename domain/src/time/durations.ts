@@ -1,0 +1,9 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Apply once per day, to the day's summed milliseconds, so that rounding never accumulates. */
+export function roundToMinutes(durationMs: number): number {
+  return Math.round(durationMs / MINUTE_MS);
+}

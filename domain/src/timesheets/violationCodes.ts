@@ -1,0 +1,1 @@
+export const TIMESHEET_VIOLATION_CODES = [] as const;
