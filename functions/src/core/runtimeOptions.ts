@@ -1,0 +1,4 @@
+import type { GlobalOptions } from 'firebase-functions/options';
+
+/** maxInstances bounds both the cost of a traffic spike and the per-instance rate limits. */
+export const RUNTIME_OPTIONS = { memory: '1GiB', maxInstances: 10 } satisfies GlobalOptions;
