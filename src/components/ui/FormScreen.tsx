@@ -1,0 +1,119 @@
+import { router, Stack } from 'expo-router';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { showSuccess } from '@/hooks/feedback/outcomeFeedback';
+import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
+import { createStyles } from '@/styles/theme';
+import { spacing } from '@/styles/tokens';
+
+import { ErrorBanner } from './Banner';
+import { Button } from './Button';
+import { ConfirmSheet } from './ConfirmSheet';
+import { contentStyles } from './ScrollContent';
+import { TextButton } from './TextButton';
+
+interface FormScreenProps {
+  title: string;
+  submitLabel: string;
+  onSubmit: () => void;
+  isSubmitDisabled?: boolean;
+  /** When true, leaving the form asks for confirmation. */
+  isDirty: boolean;
+  /** The form closes when this succeeds, and shows its error when it fails. */
+  mutation: { isPending: boolean; isSuccess: boolean; error: unknown };
+  successMessage: string;
+  /** Shown above the submit button, such as progress. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function closeForm(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** The frame of every route under (modals). */
+export function FormScreen({
+  title,
+  submitLabel,
+  onSubmit,
+  isSubmitDisabled,
+  isDirty,
+  mutation,
+  successMessage,
+  footer,
+  children,
+}: FormScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const discardPrompt = useDiscardGuard(isDirty && !mutation.isSuccess);
+
+  const finishForm = useEffectEvent(() => {
+    showSuccess(successMessage);
+    closeForm();
+  });
+  useEffect(() => {
+    if (mutation.isSuccess) finishForm();
+  }, [mutation.isSuccess]);
+
+  return (
+    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+      <Stack.Screen
+        options={{
+          title,
+          headerLeft: () => <TextButton label={t('common.cancel')} onPress={closeForm} />,
+        }}
+      />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[contentStyles.stack, styles.content]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <View
+          style={styles.footer}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {footer}
+          <ErrorBanner error={mutation.error} />
+          <Button
+            label={submitLabel}
+            onPress={onSubmit}
+            isLoading={mutation.isPending || mutation.isSuccess}
+            disabled={isSubmitDisabled}
+          />
+        </View>
+      </KeyboardStickyView>
+      {discardPrompt && (
+        <ConfirmSheet
+          title={t('common.discard.title')}
+          message={t('common.discard.message')}
+          confirmLabel={t('common.discard.confirm')}
+          cancelLabel={t('common.discard.cancel')}
+          isDestructive
+          onConfirm={discardPrompt.discardChanges}
+          onClose={discardPrompt.keepEditing}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1 },
+  content: { paddingTop: spacing.xs },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,69 @@
+import { normalizeSearchText } from '@larkshift/domain/search/normalizeSearchText';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NoResults } from './EmptyState';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { SearchField } from './SearchField';
+import { Section } from './Section';
+import { Sheet } from './Sheet';
+
+const MIN_SEARCHABLE_OPTION_COUNT = 7;
+const MAX_VISIBLE_OPTION_COUNT = 60;
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+}
+
+interface OptionSheetProps<Value> {
+  title: string;
+  options: Option<Value>[];
+  value: Value | undefined;
+  onSelect: (value: Value) => void;
+  onClose: () => void;
+}
+
+export function OptionSheet<Value>({
+  title,
+  options,
+  value,
+  onSelect,
+  onClose,
+}: OptionSheetProps<Value>): ReactNode {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+  const matches = options
+    .filter(({ label }) => normalizeSearchText(label).includes(normalizeSearchText(searchText)))
+    .slice(0, MAX_VISIBLE_OPTION_COUNT);
+
+  return (
+    <Sheet title={title} onClose={onClose} isGrouped isTall={isSearchable}>
+      {isSearchable && (
+        <SearchField label={t('common.search')} value={searchText} onChange={setSearchText} />
+      )}
+      {matches.length === 0 && <NoResults />}
+      <Section>
+        {matches.map((option) => (
+          <ListRow
+            key={String(option.value)}
+            role="radio"
+            aria-checked={option.value === value}
+            title={option.label}
+            subtitle={option.description}
+            accessibilityLabel={option.label}
+            showsChevron={false}
+            trailing={option.value === value && <Icon name="checkmark" color="primary" size={22} />}
+            onPress={() => {
+              onClose();
+              onSelect(option.value);
+            }}
+          />
+        ))}
+      </Section>
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { QueryResult } from '@/hooks/queries/queryResult';
+
+import { Card } from './Card';
+import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+
+interface QueryViewProps<Data> {
+  result: QueryResult<Data>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the loading, offline or error state of a query, or else its data. */
+export function QueryView<Data>({
+  result: { status, data, retry },
+  skeleton = <Skeleton />,
+  children,
+}: QueryViewProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  if (status === 'error') {
+    return (
+      <Card>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('common.errors.loadTitle')}
+          message={t('common.errors.loadMessage')}
+          action={{ label: t('common.retry'), onPress: retry }}
+        />
+      </Card>
+    );
+  }
+  if (status === 'offline') {
+    return (
+      <Card>
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="warning"
+          title={t('common.offline.title')}
+          message={t('common.offline.notSaved')}
+        />
+      </Card>
+    );
+  }
+  return data === undefined ? skeleton : children(data);
+}

@@ -1,0 +1,90 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { createStyles } from '@/styles/theme';
+import { CARD_SHADOW, radius, spacing } from '@/styles/tokens';
+
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+interface SectionHeaderProps {
+  title: string;
+  detail?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <Text variant="detailStrong" color="muted" role="heading" style={styles.title}>
+        {title}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="detailStrong" color="muted" tabular>
+          {detail}
+        </Text>
+      )}
+      {action && (
+        <View style={styles.action}>
+          <TextButton variant="detailStrong" {...action} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function RowDivider(): ReactNode {
+  return <Divider style={useStyles().divider} />;
+}
+
+interface SectionProps extends Partial<SectionHeaderProps> {
+  footer?: string;
+  /** Each direct child is one row. */
+  children: ReactNode;
+}
+
+export function Section({ title, detail, action, footer, children }: SectionProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View>
+      {title !== undefined && <SectionHeader title={title} detail={detail} action={action} />}
+      <View style={styles.rows}>
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={isValidElement(row) ? row.key : index}>
+            {index > 0 && <RowDivider />}
+            {row}
+          </Fragment>
+        ))}
+      </View>
+      {footer !== undefined && (
+        <Text variant="detail" color="muted" style={styles.footer}>
+          {footer}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  title: { flex: 1 },
+  // The 44 pt target overlaps the header's padding, so an action does not change its height.
+  action: { marginVertical: -13, marginRight: -spacing.xs },
+  rows: {
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    boxShadow: CARD_SHADOW,
+  },
+  divider: { height: 1, marginLeft: spacing.lg, backgroundColor: colors.border },
+  footer: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+}));

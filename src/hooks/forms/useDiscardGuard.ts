@@ -1,0 +1,24 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { useState } from 'react';
+
+interface DiscardPrompt {
+  discardChanges: () => void;
+  keepEditing: () => void;
+}
+
+/** Intercepts Cancel, the back button and the dismiss gesture. Returns the prompt to show, if any. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardPrompt | null {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+
+  if (!blockedAction) return null;
+  return {
+    discardChanges: () => {
+      setBlockedAction(null);
+      navigation.dispatch(blockedAction);
+    },
+    keepEditing: () => setBlockedAction(null),
+  };
+}

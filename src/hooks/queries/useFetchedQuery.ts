@@ -1,0 +1,31 @@
+import { type QueryKey, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import type { Backend } from '@/ports/backend';
+
+import { useDependencies } from '../useDependencies';
+import { useIsOnline } from '../useIsOnline';
+import { getQueryStatus, type QueryResult } from './queryResult';
+
+/**
+ * For data that has no listener: a callable's result or a count. It is fetched again when its
+ * screen regains focus, when the app returns to the foreground and after any server mutation.
+ */
+export function useFetchedQuery<Data>(
+  queryKey: QueryKey,
+  fetchData: (backend: Backend) => Promise<Data>,
+): QueryResult<Data> {
+  const { backend } = useDependencies();
+  const isOnline = useIsOnline();
+  const { data, isError, isFetching, refetch } = useQuery({
+    queryKey: ['fetched', ...queryKey],
+    queryFn: () => fetchData(backend),
+    enabled: useIsFocused(),
+  });
+  const hasFailed = isError && !isFetching;
+  return {
+    data,
+    status: getQueryStatus({ hasData: data !== undefined, hasFailed, isOnline }),
+    retry: () => void refetch(),
+  };
+}

@@ -1,0 +1,3 @@
+export const corrections = {};
+
+export const correctionsViolations = {};

@@ -1,0 +1,3 @@
+export const holidays = {};
+
+export const holidaysViolations = {};

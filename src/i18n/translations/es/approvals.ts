@@ -1,0 +1,3 @@
+import type * as en from '../en/approvals';
+
+export const approvals: typeof en.approvals = {};

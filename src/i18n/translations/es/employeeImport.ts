@@ -1,0 +1,3 @@
+import type * as en from '../en/employeeImport';
+
+export const employeeImport: typeof en.employeeImport = {};

@@ -1,0 +1,5 @@
+import type * as en from '../en/files';
+
+export const files: typeof en.files = {};
+
+export const filesViolations: typeof en.filesViolations = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/messages';
+
+export const messages: typeof en.messages = {};

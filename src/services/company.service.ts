@@ -1,0 +1,40 @@
+import { getYearRange } from '@larkshift/domain/time/calendarDates';
+
+import type { RecordQuery } from './recordQuery';
+
+const MAX_SETTING_RECORD_COUNT = 500;
+
+export function buildCentersQuery(companyId: string): RecordQuery<'centers'> {
+  return {
+    collectionName: 'centers',
+    filters: [['companyId', '==', companyId]],
+    limit: MAX_SETTING_RECORD_COUNT,
+    savedAs: 'company',
+  };
+}
+
+export function buildActivitiesQuery(companyId: string): RecordQuery<'activities'> {
+  return {
+    collectionName: 'activities',
+    filters: [['companyId', '==', companyId]],
+    limit: MAX_SETTING_RECORD_COUNT,
+    savedAs: 'company',
+  };
+}
+
+export function buildHolidaysQuery(
+  companyId: string,
+  firstYear: number,
+  lastYear: number,
+): RecordQuery<'holidays'> {
+  return {
+    collectionName: 'holidays',
+    filters: [
+      ['companyId', '==', companyId],
+      ['date', '>=', getYearRange(firstYear).startDate],
+      ['date', '<=', getYearRange(lastYear).endDate],
+    ],
+    order: ['date', 'asc'],
+    savedAs: `${firstYear}-${lastYear}`,
+  };
+}
