@@ -1,0 +1,3 @@
+import type { SeedData } from './seedData';
+
+export async function seedClockHistory(_seedData: SeedData): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { SeedData } from './seedData';
+
+export async function seedHolidays(_seedData: SeedData): Promise<void> {}

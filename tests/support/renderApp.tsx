@@ -1,0 +1,65 @@
+import { cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { deleteApp } from 'firebase/app';
+
+import { createSecurePersistence } from '@/adapters/createSecurePersistence';
+import { DependenciesContext } from '@/hooks/useDependencies';
+
+import { createEmulatorBackend } from '../../dev/emulators/createEmulatorBackend';
+import { EMULATOR_PORTS } from '../../dev/emulators/emulatorSettings';
+import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
+import { createFakePushGateway } from '../../dev/fakes/createFakePushGateway';
+import { createFakeSecureStorage } from '../../dev/fakes/createFakeSecureStorage';
+import { FakePdfViewer } from '../../dev/fakes/FakePdfViewer';
+import { TEST_PASSWORD } from '../../dev/testLogins';
+
+let openBackend = null;
+
+/** The state that outlives the app's process, apart from AsyncStorage. */
+export function createTestPhone() {
+  return { ...createFakeDevice(), secureStorage: createFakeSecureStorage() };
+}
+
+export async function closeApp() {
+  await cleanupAsync();
+  if (openBackend) await deleteApp(openBackend.auth.app);
+  openBackend = null;
+}
+
+/** Launches the app, ending any earlier launch. Pass the same `phone` again for a restart. */
+export async function renderApp({
+  phone = createTestPhone(),
+  path = '/',
+  ports = EMULATOR_PORTS.test,
+} = {}) {
+  await closeApp();
+  const backend = createEmulatorBackend({
+    host: '127.0.0.1',
+    ports,
+    persistence: createSecurePersistence(phone.secureStorage),
+  });
+  openBackend = backend;
+  const pushGateway = createFakePushGateway(backend);
+  render(
+    <DependenciesContext value={{ ...phone, backend, pushGateway, PdfViewer: FakePdfViewer }}>
+      <ExpoRoot context={getMockContext('src/app')} location={path} />
+    </DependenciesContext>,
+  );
+  return { phone, backend, pushGateway };
+}
+
+export async function submitSignIn({ companyCode, email, password = TEST_PASSWORD }) {
+  fireEvent.changeText(await screen.findByLabelText('Company code'), companyCode);
+  fireEvent.changeText(screen.getByLabelText('E-mail'), email);
+  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+}
+
+/** Launches the app and signs in through the form. Resolves on the Clock tab. */
+export async function signInAs(company, employee, { phone = createTestPhone() } = {}) {
+  const app = await renderApp({ phone });
+  await submitSignIn({ companyCode: company.code, email: employee.email });
+  await screen.findByLabelText('Profile');
+  return app;
+}
