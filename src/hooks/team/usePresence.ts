@@ -1,0 +1,46 @@
+import { groupByEmployee } from '@larkshift/domain/records/groupByEmployee';
+import { getPresence, type Presence } from '@larkshift/domain/shifts/getPresence';
+import { addDaysToDate } from '@larkshift/domain/time/calendarDates';
+
+import { buildTeamShiftsQuery } from '@/services/shifts.service';
+import { buildApprovedRequestsQuery, buildClockStatesQuery } from '@/services/team.service';
+
+import { combineQueryResults, mapQueryResult, type QueryResult } from '../queries/queryResult';
+import { useLiveQuery } from '../queries/useLiveQuery';
+import { useSession } from '../session/useSession';
+import { useNow, useToday } from '../time/useCurrentTime';
+
+/**
+ * Live presence by employee id, of the given employees or, for HR, of the whole company. An
+ * employee with no clock state, shift or leave has no entry.
+ */
+export function usePresence(employeeIds?: string[]): QueryResult<Map<string, Presence>> {
+  const companyId = useSession().company.id;
+  const now = useNow();
+  const today = useToday();
+  const range = { startDate: addDaysToDate(today, -1), endDate: today };
+  const result = combineQueryResults({
+    clockStates: useLiveQuery(buildClockStatesQuery(companyId, employeeIds)),
+    shifts: useLiveQuery(buildTeamShiftsQuery(companyId, range, employeeIds)),
+    requests: useLiveQuery(buildApprovedRequestsQuery(companyId, range, employeeIds)),
+  });
+
+  return mapQueryResult(result, (records) => {
+    const clockStates = groupByEmployee(records.clockStates);
+    const shifts = groupByEmployee(records.shifts);
+    const requests = groupByEmployee(records.requests);
+    const ids = new Set([...clockStates.keys(), ...shifts.keys(), ...requests.keys()]);
+    return new Map(
+      [...ids].map((id) => [
+        id,
+        getPresence({
+          clockState: clockStates.get(id)?.[0] ?? null,
+          shifts: shifts.get(id) ?? [],
+          requests: requests.get(id) ?? [],
+          now,
+          today,
+        }),
+      ]),
+    );
+  });
+}
