@@ -4,6 +4,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLockStatus } from '@/hooks/lock/useLockStatus';
 import { createStyles } from '@/styles/theme';
 import { radius, spacing } from '@/styles/tokens';
 
@@ -24,15 +25,21 @@ export function Sheet({ title, onClose, isGrouped, isTall, children }: SheetProp
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A Modal has its own window, which BiometricGate cannot hide.
+  const lockStatus = useLockStatus();
   return (
     <Modal
+      visible={lockStatus !== 'locked'}
       transparent
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, lockStatus !== 'unlocked' && styles.hidden]}
+      >
         <Pressable
           role="button"
           aria-label={t('common.close')}
@@ -63,6 +70,7 @@ export function Sheet({ title, onClose, isGrouped, isTall, children }: SheetProp
 
 const useStyles = createStyles((colors) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  hidden: { opacity: 0 },
   sheet: {
     maxHeight: '88%',
     overflow: 'hidden',

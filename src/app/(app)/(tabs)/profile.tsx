@@ -1,16 +1,27 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { ProfileDetails } from '@/components/screens/account/ProfileDetails';
+import { ProfileSettings } from '@/components/screens/account/ProfileSettings';
+import { RoleLinks } from '@/components/screens/account/RoleLinks';
+import { SignOutSection } from '@/components/screens/account/SignOutSection';
+import { Avatar } from '@/components/ui/Avatar';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { useSession } from '@/hooks/session/useSession';
 
 export default function ProfileScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { fullName, position } = useSession().employee;
   return (
-    <TabScreen title={t('common.tabs.profile')}>
+    <TabScreen
+      title={fullName}
+      subtitle={position || undefined}
+      leading={<Avatar fullName={fullName} isLarge />}
+    >
       <ScrollContent>
-        <Skeleton cardHeight={80} />
+        <RoleLinks />
+        <ProfileDetails />
+        <ProfileSettings />
+        <SignOutSection />
       </ScrollContent>
     </TabScreen>
   );

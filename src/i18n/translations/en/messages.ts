@@ -1,1 +1,28 @@
-export const messages = {};
+export const messages = {
+  title: 'Messages',
+  hr: 'HR',
+  messageHr: 'Message HR',
+  writeMessage: 'Write a message',
+  send: 'Send',
+  attach: 'Attach a file',
+  sending: 'Sending…',
+  stillSending: 'Still sending. Keep the app open.',
+  sent: 'Sent',
+  read: 'Read {{time}}',
+  newMessage: 'New message',
+  fromHrPreview: 'HR: {{preview}}',
+  inactiveEmployee: 'This person is deactivated and can’t read new messages.',
+  inbox: 'HR inbox',
+  discard: {
+    title: 'Leave without sending?',
+    message: 'Your message has not been sent, and may be lost.',
+    confirm: 'Leave',
+    cancel: 'Stay',
+  },
+  empty: {
+    title: 'No messages yet.',
+    employee: 'Ask about your pay, contract or time off. Only HR can read what you write here.',
+    hr: 'Write the first message. Only this person and HR can read it.',
+    inbox: 'When someone writes to HR, the conversation appears here.',
+  },
+};

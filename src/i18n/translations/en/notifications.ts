@@ -1,1 +1,52 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Notifications',
+  unreadLabel: '{{label}}, {{count}} unread',
+  unread: 'Unread',
+  markAllRead: 'Mark all as read',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  empty: {
+    title: 'No notifications yet.',
+    message: 'Decisions on your requests, new documents and shift changes will appear here.',
+  },
+  titles: {
+    request_pending: 'New request to review',
+    request_approved: 'Request approved',
+    request_declined: 'Request declined',
+    request_filed: 'Request filed for you',
+    leave_shortened: 'Leave shortened',
+    leave_revoked: 'Leave revoked',
+    leave_recounted: 'Leave days recounted',
+    document_added: 'New document',
+    shifts_changed: 'Your shifts changed',
+    message_received: 'New message',
+  },
+  bodies: {
+    request_pending: '{{employeeName}} · {{category}}',
+    request_approved: '{{category}}: your request was approved.',
+    request_declined: '{{category}}: open it to see why.',
+    request_filed: '{{category}}: filed by {{filedByName}}.',
+    leave_shortened: '{{category}}: it now ends earlier.',
+    leave_revoked: '{{category}}: it is no longer approved.',
+    leave_recounted: '{{category}}: it now counts {{days}}.',
+    document_added: '{{title}}',
+    message_received: '{{senderName}} wrote to you.',
+  },
+  shiftChanges: {
+    added: 'Shifts were added, starting {{startDate, date}}.',
+    edited: 'Check your schedule from {{startDate, date}}.',
+    removed: 'Shifts were removed, starting {{startDate, date}}.',
+  },
+  prompt: {
+    title: 'Turn on notifications',
+    deniedTitle: 'Notifications are off',
+    allow: 'Allow',
+    openSettings: 'Open Settings',
+    topics: {
+      general: 'Hear about decisions, documents and shift changes.',
+      requests: 'Know as soon as your request is decided.',
+      messages: 'Know when you get a reply.',
+      reminders: 'Reminders need them to reach you.',
+    },
+  },
+};

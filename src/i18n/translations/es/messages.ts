@@ -1,3 +1,30 @@
 import type * as en from '../en/messages';
 
-export const messages: typeof en.messages = {};
+export const messages: typeof en.messages = {
+  title: 'Mensajes',
+  hr: 'RR. HH.',
+  messageHr: 'Escribir a RR. HH.',
+  writeMessage: 'Escribe un mensaje',
+  send: 'Enviar',
+  attach: 'Adjuntar un archivo',
+  sending: 'Enviando…',
+  stillSending: 'Aún se está enviando. No cierres la app.',
+  sent: 'Enviado',
+  read: 'Leído {{time}}',
+  newMessage: 'Nuevo mensaje',
+  fromHrPreview: 'RR. HH.: {{preview}}',
+  inactiveEmployee: 'Esta persona está desactivada y no puede leer mensajes nuevos.',
+  inbox: 'Buzón de RR. HH.',
+  discard: {
+    title: '¿Salir sin enviar?',
+    message: 'Tu mensaje no se ha enviado y puede perderse.',
+    confirm: 'Salir',
+    cancel: 'Quedarme',
+  },
+  empty: {
+    title: 'Aún no hay mensajes.',
+    employee: 'Pregunta por tu nómina, tu contrato o tus días libres. Solo lo lee RR. HH.',
+    hr: 'Escribe el primer mensaje. Solo lo leen esta persona y RR. HH.',
+    inbox: 'Cuando alguien escriba a RR. HH., verás aquí la conversación.',
+  },
+};

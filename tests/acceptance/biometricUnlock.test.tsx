@@ -1,0 +1,127 @@
+import { MINUTE_MS } from '@larkshift/domain/time/durations';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { getUserStorageKey } from '@/services/localStorage.service';
+
+import { createTestCompany, createTestEmployee } from '../../dev/fixtures/records';
+import { TEST_PASSWORD } from '../../dev/testLogins';
+import { closeApp, createTestPhone, renderApp, signInAs } from '../support/renderApp';
+import { simulateAppState } from '../support/simulateAppState';
+import { enterText, openPath, openTab, pressButton, toggleSwitch } from '../support/userActions';
+
+const LOCK_MESSAGE = /That didn’t unlock the app/;
+const REMINDER_SWITCH = { name: 'Before a shift starts' };
+
+let employee;
+let phone;
+let setAppState;
+
+beforeEach(async () => {
+  const company = await createTestCompany();
+  employee = await createTestEmployee(company);
+  setAppState = simulateAppState();
+  phone = createTestPhone();
+  phone.biometrics.enrolledType = 'face_id';
+  await signInAs(company, employee, { phone });
+  await pressButton('Turn on');
+  await waitFor(() => expect(screen.queryByText('Turn on')).toBeNull());
+  phone.biometrics.isRecognized = false;
+});
+
+function leaveAppFor(durationMs) {
+  setAppState('background');
+  phone.setClockOffset(durationMs);
+  setAppState('active');
+}
+
+async function unlockWithFaceId() {
+  await screen.findByText(LOCK_MESSAGE);
+  phone.biometrics.isRecognized = true;
+  await pressButton('Unlock with Face ID');
+}
+
+test('mounts nothing of a deep link at launch while locked', async () => {
+  await renderApp({ phone, path: '/profile' });
+  await screen.findByText(LOCK_MESSAGE);
+  expect(screen.queryByText(employee.employeeNo, { includeHiddenElements: true })).toBeNull();
+});
+
+test('opens a deep link after unlocking offline', async () => {
+  phone.connectivity.setOnline(false);
+  await renderApp({ phone, path: '/profile' });
+  await unlockWithFaceId();
+  expect(await screen.findByText(employee.employeeNo)).toBeOnTheScreen();
+});
+
+test('opens the notification that launched the app after unlocking', async () => {
+  await closeApp();
+  phone.localNotifications.tapNotification('/reminders');
+  await renderApp({ phone });
+  await unlockWithFaceId();
+  expect(await screen.findByRole('switch', REMINDER_SWITCH)).toBeOnTheScreen();
+});
+
+test('holds a notification tap until a later lock is unlocked', async () => {
+  setAppState('background');
+  phone.localNotifications.tapNotification('/reminders');
+  leaveAppFor(5 * MINUTE_MS);
+  await screen.findByText(LOCK_MESSAGE);
+  expect(screen.queryByText(REMINDER_SWITCH.name, { includeHiddenElements: true })).toBeNull();
+  await unlockWithFaceId();
+  expect(await screen.findByRole('switch', REMINDER_SWITCH)).toBeOnTheScreen();
+});
+
+test('does not lock after 4 minutes in the background', async () => {
+  leaveAppFor(4 * MINUTE_MS);
+  expect(await screen.findByLabelText('Profile')).toBeOnTheScreen();
+});
+
+test('hides an open form and its sheet after 5 minutes, and restores the input', async () => {
+  openPath('/change-password');
+  await enterText('New password', 'typed-before');
+  await pressButton('Cancel');
+  await screen.findByText('Discard your changes?');
+  leaveAppFor(5 * MINUTE_MS);
+  await screen.findByText(LOCK_MESSAGE);
+  expect(screen.queryByLabelText('New password')).toBeNull();
+  expect(screen.queryByText('Discard your changes?', { includeHiddenElements: true })).toBeNull();
+
+  await unlockWithFaceId();
+  await pressButton('Keep editing');
+  expect(screen.getByLabelText('New password')).toHaveDisplayValue('typed-before');
+});
+
+test('accepts only the right password once the biometrics are removed from the phone', async () => {
+  phone.biometrics.enrolledType = null;
+  await renderApp({ phone });
+  await enterText('Password', 'wrong-1234');
+  await pressButton('Unlock with password');
+  await screen.findByText('That is not your current password.');
+  expect(screen.queryByLabelText('Profile')).toBeNull();
+
+  await enterText('Password', TEST_PASSWORD);
+  await pressButton('Unlock with password');
+  expect(await screen.findByLabelText('Profile')).toBeOnTheScreen();
+});
+
+test('stays locked when the stored preference is damaged', async () => {
+  await AsyncStorage.setItem(getUserStorageKey(employee.id, 'biometricUnlock'), '{');
+  await renderApp({ phone });
+  expect(await screen.findByText(LOCK_MESSAGE)).toBeOnTheScreen();
+});
+
+test('signs out from the lock screen', async () => {
+  await renderApp({ phone });
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+  expect(await screen.findByLabelText('Company code')).toBeOnTheScreen();
+});
+
+test('launches without a lock once it is switched off in Profile', async () => {
+  await openTab('Profile');
+  await toggleSwitch('Unlock with Face ID');
+  await screen.findByRole('switch', { checked: false });
+  await renderApp({ phone });
+  expect(await screen.findByLabelText('Profile')).toBeOnTheScreen();
+});

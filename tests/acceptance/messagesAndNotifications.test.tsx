@@ -1,0 +1,167 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createPushGateway } from '@/adapters/createPushGateway';
+
+import { createTestMessage } from '../../dev/fixtures/messages';
+import {
+  createRandomId,
+  createTestCompany,
+  createTestEmployee,
+  saveRecord,
+} from '../../dev/fixtures/records';
+import { createTestPhone, signInAs } from '../support/renderApp';
+import { findRecords } from '../support/serverRecords';
+import { enterText, openPath, pressButton, selectOption, setOnline } from '../support/userActions';
+
+const SHIFT_CHANGE = { type: 'shifts_changed', change: 'added', startDate: '2027-01-11' };
+
+let company;
+let employee;
+let hr;
+
+beforeEach(async () => {
+  company = await createTestCompany();
+  employee = await createTestEmployee(company);
+  hr = await createTestEmployee(company, { role: 'hr', fullName: 'Elena Ruiz' });
+});
+
+function createNotification(content = SHIFT_CHANGE) {
+  const fields = { companyId: company.id, employeeId: employee.id, content, readAt: null };
+  return saveRecord('notifications', { id: createRandomId(), createdAt: Date.now(), ...fields });
+}
+
+function listMessages() {
+  return findRecords('messages', { companyId: company.id });
+}
+
+describe('messages', () => {
+  test('shows a message as sending, then as sent', async () => {
+    await signInAs(company, employee);
+    await pressButton('Messages');
+    await enterText('Message HR', ' Is Friday a holiday? ');
+    await pressButton('Send');
+    await screen.findByText('Sending…');
+    await screen.findByText(/· Sent$/);
+    expect(await listMessages()).toMatchObject([
+      { body: 'Is Friday a holiday?', fromRole: 'employee', employeeId: employee.id },
+    ]);
+  });
+
+  test('sends an attachment without text', async () => {
+    const { phone } = await signInAs(company, employee);
+    const file = { name: 'form.pdf', mimeType: 'application/pdf', base64: btoa('%PDF-1.7 form') };
+    phone.filePicker.setNextFiles([file]);
+    await pressButton('Messages');
+    await pressButton('Attach a file');
+    await pressButton('Choose a file');
+    await pressButton('Send');
+    expect(await screen.findByRole('button', { name: 'Open form.pdf' })).toBeOnTheScreen();
+  });
+
+  test('keeps the text when sending fails offline', async () => {
+    const { phone } = await signInAs(company, employee);
+    await pressButton('Messages');
+    await screen.findByText('No messages yet.');
+    setOnline(phone, false);
+    await enterText('Message HR', 'Keep this');
+    await pressButton('Send');
+    await screen.findByText('You are offline');
+    expect(screen.getByLabelText('Message HR')).toHaveDisplayValue('Keep this');
+  });
+
+  test('marks a thread read when HR opens it from the inbox', async () => {
+    await signInAs(company, hr);
+    await screen.findByRole('button', { name: 'Messages' });
+    await createTestMessage(employee, { body: 'About my contract' });
+    await pressButton('Messages, 1 unread');
+    await pressButton(/^Lucía Moreno, 1 unread, About my contract/);
+    await waitFor(async () =>
+      expect(await listMessages()).toMatchObject([{ readAt: expect.any(Number) }]),
+    );
+  });
+
+  test('lets HR start a thread', async () => {
+    await signInAs(company, hr);
+    await pressButton('Messages');
+    await pressButton('New message');
+    await selectOption(/^Lucía Moreno/);
+    await enterText('Write a message', 'Welcome');
+    await pressButton('Send');
+    await screen.findByText(/· Sent$/);
+    expect(await listMessages()).toMatchObject([{ fromRole: 'hr', employeeId: employee.id }]);
+  });
+
+  test("presents HR's message, and a tap opens the thread and clears the notification", async () => {
+    const { phone } = await signInAs(company, employee);
+    await createTestMessage(hr, { employeeId: employee.id, body: 'Your certificate is ready' });
+    await waitFor(() =>
+      expect(phone.localNotifications.presented).toMatchObject([
+        { title: 'New message', body: 'Elena Ruiz wrote to you.' },
+      ]),
+    );
+    phone.localNotifications.tapNotification(phone.localNotifications.presented[0].path);
+    await screen.findByText('Your certificate is ready');
+    await waitFor(async () =>
+      expect(await findRecords('notifications', { employeeId: employee.id })).toMatchObject([
+        { readAt: expect.any(Number) },
+      ]),
+    );
+  });
+});
+
+describe('notifications', () => {
+  test('opens the Shifts tab from the inbox and clears the count', async () => {
+    await createNotification();
+    await signInAs(company, employee);
+    await pressButton('Notifications, 1 unread');
+    await pressButton(/^Your shifts changed, Shifts were added, starting 11 Jan/);
+    await screen.findByRole('heading', { name: 'Shifts' });
+    fireEvent.press(screen.getByLabelText('Clock'));
+    expect(await screen.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
+  });
+
+  test('marks all as read', async () => {
+    await Promise.all([createNotification(), createNotification()]);
+    await signInAs(company, employee);
+    await pressButton('Notifications, 2 unread');
+    await screen.findAllByRole('button', { name: /Unread$/ });
+    await pressButton('Mark all as read');
+    await waitFor(() => expect(screen.queryAllByRole('button', { name: /Unread$/ })).toEqual([]));
+  });
+
+  test('asks for permission only when the user presses Allow', async () => {
+    const phone = createTestPhone();
+    phone.localNotifications.permission = 'undetermined';
+    await signInAs(company, employee, { phone });
+    openPath('/notifications');
+    await screen.findByText('Turn on notifications');
+    expect(phone.localNotifications.permission).toBe('undetermined');
+    await pressButton('Allow');
+    await waitFor(() => expect(phone.localNotifications.permission).toBe('granted'));
+  });
+
+  test('the shipped gateway stores the token that the app registers', async () => {
+    const { backend, pushGateway } = await signInAs(company, employee);
+    await waitFor(() => expect(pushGateway.registeredTokens).toHaveLength(1));
+    await createPushGateway(backend).register(pushGateway.registeredTokens[0]);
+    expect(await findRecords('deviceTokens', { employeeId: employee.id })).toEqual(
+      pushGateway.registeredTokens,
+    );
+  });
+
+  test('the shipped gateway delivers each notification once across launches', async () => {
+    const { backend } = await signInAs(company, employee);
+    const deliveredIds = [];
+    async function launchUntilDelivery() {
+      const { id } = await createNotification();
+      const unsubscribe = createPushGateway(backend).onMessage((notification) =>
+        deliveredIds.push(notification.id),
+      );
+      await waitFor(() => expect(deliveredIds).toContain(id));
+      unsubscribe();
+      return id;
+    }
+    const createdIds = [await launchUntilDelivery(), await launchUntilDelivery()];
+    expect(deliveredIds).toEqual(createdIds);
+  });
+});
