@@ -1,8 +1,7 @@
+import { MAX_SETTING_RECORD_COUNT } from '@larkshift/domain/company/company';
 import { getYearRange } from '@larkshift/domain/time/calendarDates';
 
 import type { RecordQuery } from './recordQuery';
-
-const MAX_SETTING_RECORD_COUNT = 500;
 
 export function buildCentersQuery(companyId: string): RecordQuery<'centers'> {
   return {

@@ -36,41 +36,41 @@ const AUDIT_ACTIONS = [
   'payroll_exported',
 ] as const;
 
-/** The names of the values that an entry can record. The app has a label and a format for each. */
-const AUDIT_FIELDS = [
+/** The values that an entry can record, in display order. Each has a label and a format. */
+export const AUDIT_FIELDS = [
+  'name',
+  'title',
+  'email',
+  'employeeNo',
+  'position',
+  'department',
+  'role',
+  'managerName',
   'active',
-  'allocateByCenter',
-  'annualLeaveDays',
   'category',
+  'documentType',
+  'status',
+  'year',
+  'month',
+  'date',
+  'startDate',
+  'endDate',
+  'days',
+  'workWeekdays',
+  'annualLeaveDays',
+  'timeRange',
+  'theoreticalMinutes',
+  'workedMinutes',
   'centerName',
   'coordinates',
-  'date',
-  'days',
-  'department',
-  'documentType',
-  'email',
-  'employeeCount',
-  'employeeNo',
-  'endDate',
-  'locationPolicy',
-  'managerName',
-  'month',
-  'name',
-  'note',
-  'position',
   'radiusM',
-  'requiresLocation',
-  'role',
-  'shiftCount',
-  'startDate',
-  'status',
-  'theoreticalMinutes',
-  'timeRange',
   'timezone',
-  'title',
-  'workedMinutes',
-  'workWeekdays',
-  'year',
+  'allocateByCenter',
+  'locationPolicy',
+  'requiresLocation',
+  'employeeCount',
+  'shiftCount',
+  'note',
 ] as const;
 
 const auditValuesSchema = z.partialRecord(
@@ -91,3 +91,5 @@ export const auditEntrySchema = companyRecordSchema.extend({
   createdAt: instantSchema,
 });
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
+export type AuditAction = AuditEntry['action'];
+export type AuditField = keyof AuditValues;

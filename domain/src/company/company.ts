@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { companyRecordSchema, idSchema, nameSchema } from '../records/fieldSchemas';
 
+/** The limit on a company's centers, and on its activities. */
+export const MAX_SETTING_RECORD_COUNT = 500;
+
 export const companyCodeSchema = z
   .string()
   .trim()

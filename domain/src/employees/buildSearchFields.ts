@@ -8,14 +8,17 @@ function listPrefixes(text: string): string[] {
   return Array.from({ length }, (_, index) => text.slice(0, index + 1));
 }
 
+type SearchFields = Pick<Employee, 'sortName' | 'employeeNoKey' | 'searchPrefixes'>;
+
 /** Firestore has no text search, so the record lists each prefix that should find it. */
 export function buildSearchFields({
   fullName,
   employeeNo,
-}: Pick<Employee, 'fullName' | 'employeeNo'>): Pick<Employee, 'sortName' | 'searchPrefixes'> {
+}: Pick<Employee, 'fullName' | 'employeeNo'>): SearchFields {
   const sortName = normalizeSearchText(fullName);
   const words = sortName.split(' ');
   const nameSuffixes = words.map((_, index) => words.slice(index).join(' '));
-  const searchTerms = [...nameSuffixes, normalizeSearchText(employeeNo)];
-  return { sortName, searchPrefixes: [...new Set(searchTerms.flatMap(listPrefixes))] };
+  const employeeNoKey = normalizeSearchText(employeeNo);
+  const searchPrefixes = [...new Set([...nameSuffixes, employeeNoKey].flatMap(listPrefixes))];
+  return { sortName, employeeNoKey, searchPrefixes };
 }

@@ -12,7 +12,11 @@ import {
 export const ROLES = ['employee', 'manager', 'hr'] as const;
 export type Role = (typeof ROLES)[number];
 
+/** The roles that can have reports. */
+export const MANAGER_ROLES: readonly Role[] = ['manager', 'hr'];
+
 export const DEFAULT_WORK_WEEKDAYS = [1, 2, 3, 4, 5];
+export const DEFAULT_ANNUAL_LEAVE_DAYS = 22;
 
 /** The id is the Firebase Auth uid. */
 export const employeeSchema = companyRecordSchema.extend({
@@ -34,9 +38,13 @@ export const employeeSchema = companyRecordSchema.extend({
   workWeekdays: z.array(weekdaySchema).min(1).max(7),
   active: z.boolean(),
   invitedAt: instantSchema,
+  /** Present from an import until the app has sent the person's set-password mail. */
+  hasUnsentInvite: z.boolean().optional(),
   firstSignInAt: instantSchema.nullable(),
   deactivatedAt: instantSchema.nullable(),
   sortName: z.string(),
+  /** employeeNo without letter case or accents. Unique within the company. */
+  employeeNoKey: z.string().default(''),
   searchPrefixes: z.array(z.string()),
 });
 export type Employee = z.infer<typeof employeeSchema>;

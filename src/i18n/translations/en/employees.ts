@@ -1,3 +1,126 @@
-export const employees = {};
+export const employees = {
+  title: 'Employees',
+  search: 'Search by name or ID',
+  groups: {
+    active: 'Active',
+    not_signed_in: 'Not signed in',
+    managers: 'Managers and HR',
+    deactivated: 'Deactivated',
+  },
+  badges: { invited: 'Invited', manager: 'Manager', hr: 'HR' },
+  emptyGroups: {
+    active: {
+      title: 'Nobody works here yet',
+      message: 'Choose this as someone’s default center and they will appear here.',
+    },
+    not_signed_in: {
+      title: 'Everyone has signed in',
+      message: 'People you invite stay here until they first sign in.',
+    },
+    managers: {
+      title: 'No managers yet',
+      message: 'Edit a person and change their role to Manager.',
+    },
+    deactivated: {
+      title: 'Nobody is deactivated',
+      message: 'People who leave stay here, with their hours and documents.',
+    },
+  },
+  invite: 'Invite employee',
+  import: 'Import from a spreadsheet',
+  shareCode: {
+    title: 'Share the company code',
+    subtitle: '{{code}}, with steps for signing in',
+    text: '{{company}} uses Larkshift for clocking in, shifts, leave and payslips.\n\n1. Open the password e-mail we sent you and choose a password. No e-mail? Tap “Forgot password?” in the app.\n2. Open the Larkshift app.\n3. Sign in with the company code {{code}}, your work e-mail and your password.',
+  },
+  picker: {
+    more: 'Show more',
+    selectAll: 'Select all',
+    clear: 'Clear selection',
+    selectedCount_one: '{{count, number}} person selected',
+    selectedCount_other: '{{count, number}} people selected',
+  },
+  fields: {
+    fullName: 'Full name',
+    email: 'Work e-mail',
+    employeeNo: 'Employee ID',
+    position: 'Position',
+    department: 'Department',
+    role: 'Role',
+    manager: 'Manager',
+    center: 'Default center',
+    workWeekdays: 'Working days',
+    annualLeaveDays: 'Vacation days a year',
+  },
+  roleDescriptions: {
+    employee: 'Clocks in, and sees their own shifts, requests and documents.',
+    manager: 'Also sees their team’s schedules and decides its requests.',
+    hr: 'Manages the whole company, including payslips.',
+  },
+  form: {
+    editTitle: 'Edit employee',
+    send: 'Send invite',
+    sent: 'Invite sent',
+    saved: 'Changes saved',
+    mailFailed: 'The account is ready, but the e-mail wasn’t sent. Open the person to resend it.',
+    emailHint: 'We’ll send a link here to choose a password.',
+    employeeNoHint: 'Used in payroll exports and to match payslips.',
+    optional: 'Optional',
+    accessSection: 'Role and team',
+    noManager: 'No manager',
+    noManagerHint: 'With no manager, requests go to HR.',
+    weekdaysHint: 'Leave is counted on these days only.',
+    weekdayRequired: 'Choose at least one day.',
+    allowanceHint: 'Applies from this year on. Past years keep their allowance.',
+    recountNotice: 'Their leave from today on will be counted again with these changes.',
+  },
+  reportsReleased_one: '{{count, number}} person will have no manager, so HR gets their requests.',
+  reportsReleased_other:
+    '{{count, number}} people will have no manager, so HR gets their requests.',
+  person: {
+    title: 'Employee',
+    edit: 'Edit',
+    invitedOn: 'Invited on {{date}} and hasn’t signed in yet.',
+    deactivatedOn: 'Deactivated on {{date}}. Their hours and documents are kept.',
+    resendInvite: 'Resend invite',
+    sendPasswordLink: 'Send a password link',
+    linkSent: 'Link sent to {{email}}',
+    recordsSection: 'Records',
+    onBehalfSection: 'On their behalf',
+    detailsSection: 'Details',
+    accountSection: 'Account',
+  },
+  links: {
+    hours: 'Hours',
+    requests: 'Requests and balance',
+    documents: 'Documents',
+    messages: 'Messages',
+    fileLeave: 'File leave',
+    fileCorrection: 'File a correction',
+    shifts: 'Shifts',
+  },
+  changeEmail: {
+    title: 'Change e-mail',
+    notice:
+      '{{name}} will be signed out, and will get a link at the new address to choose a new password.',
+    saved: 'E-mail changed',
+  },
+  deactivate: {
+    action: 'Deactivate account',
+    confirm: 'Deactivate',
+    title: 'Deactivate {{name}}?',
+    message: 'They lose access at once. Their hours, requests and documents are kept.',
+    removeShifts: 'Remove upcoming shifts',
+    done: '{{name}} was deactivated',
+  },
+  reactivate: { action: 'Reactivate account', done: '{{name}} can sign in again' },
+};
 
-export const employeesViolations = {};
+export const employeesViolations = {
+  email_in_use: '{{email}} already has an account. Use another address.',
+  employee_no_in_use: '{{name}} already has the employee ID {{employeeNo}}.',
+  last_hr_administrator:
+    'The company needs an active HR administrator. Give someone else that role first.',
+  manager_not_eligible: '{{name}} has to be an active manager or HR administrator to have a team.',
+  reporting_cycle: '{{name}} can’t be the manager: reporting lines would go round in a circle.',
+};

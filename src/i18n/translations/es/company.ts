@@ -1,5 +1,95 @@
 import type * as en from '../en/company';
 
-export const company: typeof en.company = {};
+export const company: typeof en.company = {
+  saved: 'Cambios guardados',
+  settings: {
+    title: 'Ajustes',
+    companySection: 'Empresa',
+    edit: 'Editar',
+    name: 'Nombre de la empresa',
+    code: 'Código de empresa',
+    timezone: 'Zona horaria',
+    timezoneHint: 'Todas las fechas y horas usan esta zona, esté donde esté el teléfono.',
+    timezoneNotice:
+      'Los turnos de hoy en adelante mantienen su fecha y su hora: las 09:00 seguirán siendo las 09:00 en {{timezone}}. Los turnos y fichajes anteriores conservan su fecha y el tiempo trabajado, pero sus horas se verán en la nueva zona.',
+    detailsTitle: 'Datos de la empresa',
+    clockingSection: 'Fichaje',
+    allocateByCenter: 'Imputar horas por centro',
+    allocateByCenterHint: 'Cada persona elige un centro de trabajo al fichar.',
+    locationSection: 'Comprobación de ubicación',
+    locationHint: 'La ubicación se lee una vez, al fichar la entrada. No se rastrea a nadie.',
+  },
+  locationPolicies: {
+    off: { title: 'No comprobar', description: 'Se puede fichar desde cualquier lugar.' },
+    flag: {
+      title: 'Permitir y avisar',
+      description: 'Se puede fichar fuera del centro, y el día queda marcado para revisarlo.',
+    },
+    block: {
+      title: 'Solo en el centro',
+      description: 'Para fichar hay que estar en el centro y tener la ubicación activada.',
+    },
+  },
+  activities: {
+    title: 'Actividades',
+    hint: 'Si hay actividades, cada persona elige al fichar qué va a hacer.',
+    add: 'Añadir actividad',
+    edit: 'Editar actividad',
+    name: 'Nombre',
+    namePlaceholder: 'Teletrabajo',
+    requiresLocation: 'Requiere ubicación',
+    requiresLocationHint: 'Desactívalo para el trabajo fuera de un centro.',
+    anywhere: 'Desde cualquier lugar',
+    active: 'Activa',
+    activeHint: 'Una actividad inactiva no se puede elegir y sigue en el historial.',
+    inactive: 'Inactiva',
+    saved: 'Actividad guardada',
+  },
+  centers: {
+    title: 'Centros de trabajo',
+    add: 'Añadir un centro',
+    edit: 'Editar centro',
+    emptyTitle: 'Aún no hay centros de trabajo',
+    emptyMessage: 'Añade los lugares donde se ficha. Los turnos también se asignan a un centro.',
+    archived: 'Archivados',
+    radiusSummary: 'Se ficha a menos de {{radiusM, number}} m',
+    name: 'Nombre',
+    namePlaceholder: 'Almacén principal',
+    coordinates: 'Coordenadas',
+    coordinatesHint: 'Pega la latitud y la longitud desde una aplicación de mapas.',
+    useMyLocation: 'Usar mi ubicación',
+    accuracy: 'Ubicación con un margen de {{accuracyM, number}} m.',
+    openSettings: 'Ajustes',
+    locationFailures: {
+      denied: 'Larkshift no tiene permiso para usar tu ubicación. Dáselo o pega las coordenadas.',
+      approximate: 'Activa la ubicación precisa para Larkshift o pega las coordenadas.',
+      services_off: 'La ubicación del teléfono está desactivada. Actívala o pega las coordenadas.',
+      timeout: 'No hemos encontrado tu ubicación. Prueba al aire libre o pega las coordenadas.',
+    },
+    radius: 'Radio en metros',
+    radiusHint: 'De 50 a 2000 m. Debe cubrir todo el recinto, con sus entradas.',
+    gridScale: 'Cada cuadro mide 100 m',
+    meters: '{{value, number}} m',
+    saved: 'Centro guardado',
+    remove: 'Quitar centro',
+    removeTitle: '¿Quitar {{name}}?',
+    removeMessage:
+      'Si tiene personas, turnos, festivos o fichajes, se archiva: lo conservan y ya no se podrá elegir. Si no, se elimina.',
+    removeConfirm: 'Quitar',
+    outcomes: { archived: 'Se ha archivado {{name}}', deleted: 'Se ha eliminado {{name}}' },
+    restore: 'Restaurar',
+    restoreTitle: '¿Restaurar {{name}}?',
+    restoreMessage: 'Se podrá volver a elegir para personas, turnos y fichajes.',
+    restored: 'Se ha restaurado {{name}}',
+  },
+};
 
-export const companyViolations: typeof en.companyViolations = {};
+export const companyViolations: typeof en.companyViolations = {
+  archived_center_chosen: '{{name}} está archivado. Elige otro centro.',
+  company_code_in_use: 'Otra empresa ya usa el código {{code}}.',
+  invalid_coordinates: 'Escribe la latitud y la longitud, como 39.4486, -0.3262.',
+  name_in_use: '«{{name}}» ya existe. Elige otro nombre.',
+  too_many_settings: 'Una empresa puede tener {{maximum, number}} como máximo.',
+  too_many_shifts_to_move:
+    'No se puede cambiar la zona horaria con más de {{maximum, number}} turnos por delante. Elimina los más lejanos, cámbiala y vuelve a asignarlos.',
+};

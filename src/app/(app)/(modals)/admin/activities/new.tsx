@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { ActivityForm } from '@/components/screens/company/ActivityForm';
+
+export default function NewActivityScreen(): ReactNode {
+  return <ActivityForm />;
+}

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { EmptyState, NoResults } from '@/components/ui/EmptyState';
+import { GroupedList } from '@/components/ui/GroupedList';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/ui/SearchField';
+import { Section } from '@/components/ui/Section';
+import { useCenterOptions } from '@/hooks/company/useCenterOptions';
+import { useEmployeeSearch } from '@/hooks/employees/useEmployeeSearch';
+import { mapQueryResult } from '@/hooks/queries/queryResult';
+import { EMPLOYEE_GROUPS, type EmployeeGroup } from '@/services/employees.service';
+
+import { EmployeeRow } from './EmployeeRow';
+import { ShareCompanyCodeRow } from './ShareCompanyCodeRow';
+
+export function EmployeeList({ initialGroup }: { initialGroup: EmployeeGroup }): ReactNode {
+  const { t } = useTranslation();
+  const centerOptions = useCenterOptions();
+  const [searchText, setSearchText] = useState('');
+  // One row of chips holds both kinds of filter: an EmployeeGroup, or a center's id.
+  const [filter, setFilter] = useState<string>(initialGroup);
+  const group = EMPLOYEE_GROUPS.find((name) => name === filter) ?? 'active';
+  const centerId = filter === group ? null : filter;
+  const result = useEmployeeSearch({ searchText, group, centerId });
+  const isSearching = searchText.trim() !== '';
+
+  const groupOptions = EMPLOYEE_GROUPS.map((value) => ({
+    value,
+    label: t(`employees.groups.${value}`),
+  }));
+  const header = (
+    <>
+      <SearchField label={t('employees.search')} value={searchText} onChange={setSearchText} />
+      <ChipGroup
+        options={[...groupOptions, ...centerOptions]}
+        value={filter}
+        onChange={setFilter}
+      />
+      {!isSearching && (filter === 'active' || filter === 'not_signed_in') && (
+        <Section>
+          <ShareCompanyCodeRow />
+          {filter === 'active' && (
+            <ListRow
+              leading={<IconTile icon="grid-outline" tone="success" />}
+              title={t('employees.import')}
+              onPress={() => router.push('/admin/employees/import')}
+            />
+          )}
+        </Section>
+      )}
+    </>
+  );
+  const emptyGroup = (
+    <EmptyState
+      icon="people-outline"
+      title={t(`employees.emptyGroups.${group}.title`)}
+      message={t(`employees.emptyGroups.${group}.message`)}
+    />
+  );
+
+  return (
+    <GroupedList
+      result={mapQueryResult(result, (items) => [{ key: 'employees', items }])}
+      getKey={({ id }) => id}
+      renderRow={(employee) => <EmployeeRow employee={employee} />}
+      header={header}
+      empty={<Card>{isSearching ? <NoResults /> : emptyGroup}</Card>}
+      onEndReached={result.loadMore}
+    />
+  );
+}
