@@ -1,0 +1,58 @@
+import { roundToMinutes } from '../time/durations';
+import type { ClockEvent, RejectedClockEvent } from './clockEvent';
+import { getWorkDayId, type WorkDay } from './workDay';
+import { appendToSessions, sortClockEvents, sumCompletedIntervals } from './workSessions';
+
+export function addWorkDayFlags(workDay: WorkDay, flags: WorkDay['flags']): WorkDay {
+  return { ...workDay, flags: [...new Set([...workDay.flags, ...flags])].sort() };
+}
+
+/** Needs none of the day's earlier events, so recording an event does not have to read them. */
+export function appendToWorkDay(workDay: WorkDay, event: ClockEvent): WorkDay {
+  const sessions = appendToSessions(workDay.sessions, event);
+  const { workedMs, breakMs } = sumCompletedIntervals(sessions);
+  return {
+    ...addWorkDayFlags(workDay, event.flags),
+    shiftId: workDay.shiftId ?? event.shiftId,
+    workedMinutes: roundToMinutes(workedMs),
+    breakMinutes: roundToMinutes(breakMs),
+    sessions,
+    hasUnclosedSession: sessions.some((session) => session.end === null),
+  };
+}
+
+interface WorkDaySource extends Pick<WorkDay, 'companyId' | 'employeeId' | 'date'> {
+  /** The date's events in any order, superseded ones included. */
+  events?: ClockEvent[];
+  rejectedEvents?: Pick<RejectedClockEvent, 'supersededBy'>[];
+}
+
+export function buildWorkDay({
+  companyId,
+  employeeId,
+  date,
+  events = [],
+  rejectedEvents = [],
+}: WorkDaySource): WorkDay {
+  const flags: WorkDay['flags'] = [];
+  const isCorrected =
+    events.some((event) => event.source === 'correction') ||
+    [...events, ...rejectedEvents].some((event) => event.supersededBy !== null);
+  if (isCorrected) flags.push('corrected');
+  if (rejectedEvents.some((event) => event.supersededBy === null)) flags.push('rejected_events');
+
+  const emptyWorkDay: WorkDay = {
+    id: getWorkDayId(employeeId, date),
+    companyId,
+    employeeId,
+    date,
+    shiftId: null,
+    workedMinutes: 0,
+    breakMinutes: 0,
+    sessions: [],
+    hasUnclosedSession: false,
+    flags,
+  };
+  const countedEvents = events.filter((event) => event.supersededBy === null);
+  return sortClockEvents(countedEvents).reduce(appendToWorkDay, emptyWorkDay);
+}

@@ -1,0 +1,92 @@
+import type { ClockEventType } from '@larkshift/domain/clock/clockEvent';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Tone } from '@/styles/colors';
+import { useColors } from '@/styles/theme';
+import { radius, spacing } from '@/styles/tokens';
+
+import { EVENT_APPEARANCE } from './eventAppearance';
+
+const BUTTON_TONES: Record<ClockEventType, Tone> = {
+  in: 'primary',
+  break_start: 'warning',
+  break_end: 'success',
+  out: 'danger',
+};
+
+interface ClockButtonProps {
+  type: ClockEventType;
+  isPrimary: boolean;
+  isCheckingLocation: boolean;
+  onPress: () => void;
+}
+
+export function ClockButton({
+  type,
+  isPrimary,
+  isCheckingLocation,
+  onPress,
+}: ClockButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const tone = BUTTON_TONES[type];
+  const contentColor = isPrimary ? 'onFill' : tone;
+  const label = t(isCheckingLocation ? 'clock.location.checking' : `clock.actions.${type}`);
+  return (
+    <View
+      style={[
+        isPrimary ? styles.primaryRing : styles.secondaryRing,
+        { backgroundColor: colors[`${tone}Soft`] },
+      ]}
+    >
+      <Touchable
+        label={label}
+        aria-busy={isCheckingLocation}
+        onPress={onPress}
+        style={[
+          styles.button,
+          isPrimary ? styles.primary : styles.secondary,
+          { backgroundColor: colors[isPrimary ? tone : 'surface'] },
+        ]}
+      >
+        {isCheckingLocation ? (
+          <ActivityIndicator aria-hidden size={32} color={colors[contentColor]} />
+        ) : (
+          <Icon
+            name={EVENT_APPEARANCE[type].icon}
+            size={isPrimary ? 46 : 30}
+            color={contentColor}
+          />
+        )}
+        <Text
+          variant={isPrimary ? 'button' : 'bodyStrong'}
+          color={contentColor}
+          align="center"
+          maxFontSizeMultiplier={1.3}
+        >
+          {label}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  primaryRing: { padding: spacing.sm, borderRadius: radius.pill },
+  secondaryRing: { padding: 2, borderRadius: radius.pill },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.pill,
+  },
+  primary: { width: 160, height: 160 },
+  secondary: { width: 118, height: 118 },
+});

@@ -1,0 +1,84 @@
+import type { ClockEventType } from '@larkshift/domain/clock/clockEvent';
+import { VALID_EVENT_TYPES } from '@larkshift/domain/clock/clockTransitions';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { useClockAction } from '@/hooks/clock/useClockAction';
+import type { ClockDay } from '@/hooks/clock/useClockDay';
+import type { ClockSelection } from '@/hooks/clock/useClockSelection';
+import { spacing } from '@/styles/tokens';
+
+import { CenterSheet } from './CenterSheet';
+import { ClockButton } from './ClockButton';
+import { LocationRefusalSheet } from './LocationRefusalSheet';
+
+/** iOS cannot present the refusal sheet while the center sheet is still closing. */
+const SHEET_CLOSE_DELAY_MS = 400;
+
+/** The user may be in the middle of a session, and must be able to end it. */
+const UNKNOWN_STATUS_TYPES: ClockEventType[] = ['in', 'out'];
+
+const PRIMARY_TYPES: Record<ClockDay['status'], ClockEventType> = {
+  off: 'in',
+  working: 'out',
+  on_break: 'break_end',
+  unknown: 'in',
+};
+
+interface ClockControlsProps {
+  day: ClockDay;
+  selection: ClockSelection;
+}
+
+export function ClockControls({ day, selection }: ClockControlsProps): ReactNode {
+  const { t } = useTranslation();
+  const action = useClockAction(day, selection);
+  const [isChoosingCenter, setIsChoosingCenter] = useState(false);
+  const types = day.status === 'unknown' ? UNKNOWN_STATUS_TYPES : VALID_EVENT_TYPES[day.status];
+  const needsCenter = selection.center === null && selection.centerOptions.length > 0;
+
+  return (
+    <>
+      <View style={styles.buttons}>
+        {types.map((type) => (
+          <ClockButton
+            key={type}
+            type={type}
+            isPrimary={type === PRIMARY_TYPES[day.status]}
+            isCheckingLocation={type === 'in' && action.isCheckingLocation}
+            onPress={() =>
+              type === 'in' && needsCenter ? setIsChoosingCenter(true) : action.recordTap(type)
+            }
+          />
+        ))}
+      </View>
+      {action.hasSaveFailed && (
+        <Banner tone="danger" icon="alert-circle-outline" message={t('clock.saveFailed')} />
+      )}
+      {isChoosingCenter && (
+        <CenterSheet
+          selection={selection}
+          onSelect={(centerId) =>
+            setTimeout(() => action.recordTap('in', centerId), SHEET_CLOSE_DELAY_MS)
+          }
+          onClose={() => setIsChoosingCenter(false)}
+        />
+      )}
+      {action.refusal && (
+        <LocationRefusalSheet refusal={action.refusal} action={action} selection={selection} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingTop: spacing.xs,
+  },
+});

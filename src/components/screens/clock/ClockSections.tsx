@@ -1,0 +1,33 @@
+import { isLocationRequired } from '@larkshift/domain/clock/evaluateGeofence';
+import type { ReactNode } from 'react';
+
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useClockDay } from '@/hooks/clock/useClockDay';
+import { useClockSelection } from '@/hooks/clock/useClockSelection';
+
+import { ClockControls } from './ClockControls';
+import { ClockProblems } from './ClockProblems';
+import { DayEntries } from './DayEntries';
+import { SelectionCards } from './SelectionCards';
+import { SyncNotices } from './SyncNotices';
+import { TimerCard } from './TimerCard';
+
+/** Whatever can appear or disappear comes after the buttons, so that they never move. */
+export function ClockSections(): ReactNode {
+  const day = useClockDay();
+  const selection = useClockSelection(day);
+  if (day.isLoading) return <Skeleton cardHeight={118} rowCount={2} />;
+  return (
+    <>
+      <TimerCard day={day} />
+      <SelectionCards selection={selection} />
+      <ClockControls day={day} selection={selection} />
+      <SyncNotices day={day} />
+      <ClockProblems day={day} />
+      <DayEntries
+        day={day}
+        checksLocation={isLocationRequired(day.settings.company, selection.activity)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/IconTile';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import type { ClockAction, LocationRefusal } from '@/hooks/clock/useClockAction';
+import type { ClockSelection } from '@/hooks/clock/useClockSelection';
+import { useLocationSettings } from '@/hooks/clock/useLocationSettings';
+
+import { CenterSheet } from './CenterSheet';
+import { GeofenceDiagram } from './GeofenceDiagram';
+
+const SETTINGS_CAUSES: LocationRefusal['cause'][] = ['denied', 'approximate', 'services_off'];
+
+function RefusalExplanation({ refusal }: { refusal: LocationRefusal }): ReactNode {
+  const { t } = useTranslation();
+  if (refusal.cause !== 'outside') {
+    return (
+      <>
+        <IconTile icon="location-outline" tone="warning" />
+        <Text variant="heading" role="heading">
+          {t(`clock.location.failures.${refusal.cause}.title`)}
+        </Text>
+        <Text color="muted">{t(`clock.location.failures.${refusal.cause}.message`)}</Text>
+      </>
+    );
+  }
+  const { distanceM, center } = refusal;
+  return (
+    <>
+      <GeofenceDiagram radiusM={center.radiusM} distanceM={distanceM} />
+      <Text variant="heading" role="heading">
+        {t('clock.location.outside', { distanceM })}
+      </Text>
+      <Text color="muted">
+        {t('clock.location.outsideMessage', { radiusM: center.radiusM, centerName: center.name })}
+      </Text>
+    </>
+  );
+}
+
+interface LocationRefusalSheetProps {
+  refusal: LocationRefusal;
+  action: ClockAction;
+  selection: ClockSelection;
+}
+
+export function LocationRefusalSheet({
+  refusal,
+  action,
+  selection,
+}: LocationRefusalSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [isChoosingCenter, setIsChoosingCenter] = useState(false);
+  const retryClockIn = (): void => action.recordTap('in');
+  const openSettings = useLocationSettings(retryClockIn);
+  const needsSettings = SETTINGS_CAUSES.includes(refusal.cause);
+  const offersCenters = refusal.cause === 'outside' && selection.centerOptions.length > 1;
+
+  return (
+    <Sheet onClose={action.dismissRefusal}>
+      <RefusalExplanation refusal={refusal} />
+      {needsSettings && <Button label={t('clock.location.openSettings')} onPress={openSettings} />}
+      <Button
+        label={t('common.retry')}
+        variant={needsSettings ? 'tinted' : 'filled'}
+        isLoading={action.isCheckingLocation}
+        onPress={retryClockIn}
+      />
+      {offersCenters && (
+        <Button
+          label={t('clock.location.chooseCenter')}
+          variant="tinted"
+          onPress={() => setIsChoosingCenter(true)}
+        />
+      )}
+      {isChoosingCenter && (
+        <CenterSheet
+          selection={selection}
+          onSelect={(centerId) => action.recordTap('in', centerId)}
+          onClose={() => setIsChoosingCenter(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

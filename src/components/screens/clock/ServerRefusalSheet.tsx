@@ -1,0 +1,38 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useClockQueue } from '@/hooks/clock/useClockQueue';
+import { isRefusal } from '@/store/clockQueueStore';
+
+import { ClockEntryRow } from './ClockEntryRow';
+
+/** Reports the online taps that showed as recorded and that the server then rejected. */
+export function ServerRefusalSheet(): ReactNode {
+  const { t } = useTranslation();
+  const refusals = useClockQueue((queue) => queue.results).filter(isRefusal);
+  const dismissRefusals = useClockQueue((queue) => queue.dismissRefusals);
+  const [dismissedEventId, setDismissedEventId] = useState<string | null>(null);
+  const lastEvent = refusals.at(-1)?.event;
+  if (!lastEvent || lastEvent.id === dismissedEventId) return null;
+
+  // The sheet closes even when storage fails; it then shows again at the next launch.
+  const closeSheet = (): void => {
+    setDismissedEventId(lastEvent.id);
+    dismissRefusals().catch((error: unknown) => console.warn('Dismissing refusals failed', error));
+  };
+  return (
+    <Sheet title={t('clock.refusalTitle')} isGrouped onClose={closeSheet}>
+      <Text color="muted">{t('clock.refusalAdvice')}</Text>
+      <Section>
+        {refusals.map(({ event }) => (
+          <ClockEntryRow key={event.id} event={event} />
+        ))}
+      </Section>
+      <Button label={t('clock.acknowledge')} onPress={closeSheet} />
+    </Sheet>
+  );
+}
