@@ -10,6 +10,7 @@ import {
 } from '../records/fieldSchemas';
 
 export const DOCUMENT_TYPES = ['payslip', 'contract', 'certificate', 'other'] as const;
+export type DocumentType = (typeof DOCUMENT_TYPES)[number];
 
 export const employeeDocumentSchema = employeeRecordSchema.extend({
   employeeName: z.string(),

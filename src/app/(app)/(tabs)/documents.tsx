@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { DocumentList } from '@/components/screens/documents/DocumentList';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { useOwnDocuments } from '@/hooks/documents/useOwnDocuments';
 
 export default function DocumentsScreen(): ReactNode {
   const { t } = useTranslation();
+  const result = useOwnDocuments();
+  const count = result.data?.filter((document) => document.openedAt === null).length ?? 0;
   return (
-    <TabScreen title={t('common.tabs.documents')}>
-      <ScrollContent>
-        <Skeleton cardHeight={80} />
-      </ScrollContent>
+    <TabScreen
+      title={t('common.tabs.documents')}
+      eyebrow={count > 0 ? t('documents.newCount', { count }) : t('documents.subtitle')}
+    >
+      <DocumentList result={result} />
     </TabScreen>
   );
 }

@@ -1,0 +1,20 @@
+import { DOCUMENT_TYPES, type DocumentType } from '@larkshift/domain/documents/employeeDocument';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipGroup } from '@/components/ui/ChipGroup';
+
+interface DocumentTypeFilterProps {
+  /** Null selects every type. */
+  value: DocumentType | null;
+  onChange: (type: DocumentType | null) => void;
+}
+
+export function DocumentTypeFilter({ value, onChange }: DocumentTypeFilterProps): ReactNode {
+  const { t } = useTranslation();
+  const options = [null, ...DOCUMENT_TYPES].map((type) => ({
+    value: type,
+    label: type ? t(`documents.types.${type}`) : t('common.all'),
+  }));
+  return <ChipGroup options={options} value={value} onChange={onChange} />;
+}
