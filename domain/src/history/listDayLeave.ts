@@ -1,10 +1,8 @@
+import { getLeaveDayFraction, type LeaveCount } from '../requests/countLeaveDays';
 import type { EmployeeRequest, LeaveCategory } from '../requests/employeeRequest';
 import type { DaySummary } from './monthSummary';
 
-export type CountedLeave = Pick<
-  EmployeeRequest,
-  'category' | 'status' | 'halfDay' | 'countedDates'
->;
+export type CountedLeave = LeaveCount & Pick<EmployeeRequest, 'category' | 'status'>;
 
 /** Sick leave can overlap other leave, and then takes the day. */
 const CATEGORY_PRECEDENCE: LeaveCategory[] = ['sick', 'vacation', 'absence', 'training'];
@@ -19,7 +17,7 @@ export function listDayLeave(date: string, requests: CountedLeave[]): DaySummary
   for (const category of CATEGORY_PRECEDENCE) {
     const requestedDays = dayRequests
       .filter((request) => request.category === category)
-      .reduce((total, { halfDay }) => total + (halfDay ? 0.5 : 1), 0);
+      .reduce((total, request) => total + getLeaveDayFraction(request, date), 0);
     const days = Math.min(requestedDays, remainingDays);
     if (days > 0) leave.push({ category, days });
     remainingDays -= days;

@@ -1,0 +1,21 @@
+import { dateSchema } from '@larkshift/domain/records/fieldSchemas';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
+import { DayHistoryView } from '@/components/screens/history/DayHistoryView';
+import { FormLoader } from '@/components/ui/FormLoader';
+import { useViewedEmployee } from '@/hooks/history/useViewedEmployee';
+
+export default function DayScreen(): ReactNode {
+  const { t } = useTranslation();
+  const employeeResult = useViewedEmployee();
+  const date = dateSchema.safeParse(useLocalSearchParams().date).data;
+  if (!date) return <UnavailableScreen cause="not_found" />;
+  return (
+    <FormLoader title={t('history.title')} result={employeeResult}>
+      {(employee) => <DayHistoryView employee={employee} date={date} />}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,35 @@
+import type { DaySummary } from '@larkshift/domain/history/monthSummary';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Figure } from '@/components/ui/Figure';
+import { formatDuration, formatSignedDuration } from '@/i18n/formatters';
+import { spacing } from '@/styles/tokens';
+
+type WorkedFiguresProps = Pick<DaySummary, 'workedMinutes' | 'scheduledToDateMinutes'>;
+
+export function WorkedFigures({
+  workedMinutes,
+  scheduledToDateMinutes,
+}: WorkedFiguresProps): ReactNode {
+  const { t } = useTranslation();
+  const differenceMinutes = workedMinutes - scheduledToDateMinutes;
+  return (
+    <View style={styles.figures}>
+      <Figure value={formatDuration(workedMinutes)} caption={t('history.worked')} />
+      {scheduledToDateMinutes > 0 && (
+        <Figure
+          align="right"
+          color={differenceMinutes < 0 ? 'warning' : 'success'}
+          value={formatSignedDuration(differenceMinutes)}
+          caption={t('history.againstScheduled', { minutes: scheduledToDateMinutes })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});
