@@ -2,6 +2,7 @@ export * from './auth';
 export * from './clock';
 export * from './company';
 export * from './documents';
+export * from './employeeImport';
 export * from './employees';
 export * from './files';
 export * from './holidays';

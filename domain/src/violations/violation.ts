@@ -5,6 +5,7 @@ import { AUTH_VIOLATION_CODES } from '../auth/violationCodes';
 import { CLOCK_VIOLATION_CODES } from '../clock/violationCodes';
 import { COMPANY_VIOLATION_CODES } from '../company/violationCodes';
 import { CORRECTION_VIOLATION_CODES } from '../corrections/violationCodes';
+import { EMPLOYEE_IMPORT_VIOLATION_CODES } from '../employeeImport/violationCodes';
 import { EMPLOYEE_VIOLATION_CODES } from '../employees/violationCodes';
 import { FILE_VIOLATION_CODES } from '../files/violationCodes';
 import { HOLIDAY_VIOLATION_CODES } from '../holidays/violationCodes';
@@ -31,6 +32,7 @@ export const violationSchema = z.object({
     ...CLOCK_VIOLATION_CODES,
     ...COMPANY_VIOLATION_CODES,
     ...CORRECTION_VIOLATION_CODES,
+    ...EMPLOYEE_IMPORT_VIOLATION_CODES,
     ...EMPLOYEE_VIOLATION_CODES,
     ...FILE_VIOLATION_CODES,
     ...HOLIDAY_VIOLATION_CODES,

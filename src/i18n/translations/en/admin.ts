@@ -1,1 +1,37 @@
-export const admin = {};
+export const admin = {
+  needsYou: 'Needs you',
+  company: 'Company',
+  toFix: '{{count, number}} to fix',
+  presence: {
+    working: 'working',
+    on_break: 'on break',
+    not_in: 'not in yet',
+    on_leave: 'on leave',
+  },
+  links: {
+    approvals: 'Approvals',
+    messages: 'Messages',
+    timesheets: 'Timesheets',
+    employees: 'Employees',
+    shifts: 'Shifts',
+    documents: 'Documents',
+    centers: 'Work centers',
+    holidays: 'Holidays',
+    settings: 'Settings',
+    activityLog: 'Activity log',
+  },
+  setup: {
+    title: 'Set up your company',
+    progress: '{{doneCount}} of {{stepCount}} done',
+    details: 'Code {{code}} · {{timezone}}',
+    skip: 'Later',
+    remaining: 'Finish setting up',
+    steps: {
+      details: { title: 'Company details' },
+      center: { title: 'Add a work center', description: 'Where people clock in' },
+      employees: { title: 'Invite employees', description: 'One by one or from a spreadsheet' },
+      holidays: { title: 'Add holidays', description: 'They do not use up vacation' },
+      shifts: { title: 'Assign shifts', description: 'Once or every week' },
+    },
+  },
+};

@@ -10,7 +10,7 @@ import { common, commonViolations } from './common';
 import { company, companyViolations } from './company';
 import { corrections, correctionsViolations } from './corrections';
 import { documents } from './documents';
-import { employeeImport } from './employeeImport';
+import { employeeImport, employeeImportViolations } from './employeeImport';
 import { employees, employeesViolations } from './employees';
 import { files, filesViolations } from './files';
 import { history } from './history';
@@ -53,6 +53,7 @@ export const en = {
     ...commonViolations,
     ...companyViolations,
     ...correctionsViolations,
+    ...employeeImportViolations,
     ...employeesViolations,
     ...filesViolations,
     ...holidaysViolations,

@@ -9,7 +9,7 @@ import { common, commonViolations } from './common';
 import { company, companyViolations } from './company';
 import { corrections, correctionsViolations } from './corrections';
 import { documents } from './documents';
-import { employeeImport } from './employeeImport';
+import { employeeImport, employeeImportViolations } from './employeeImport';
 import { employees, employeesViolations } from './employees';
 import { files, filesViolations } from './files';
 import { history } from './history';
@@ -52,6 +52,7 @@ export const es: typeof en = {
     ...commonViolations,
     ...companyViolations,
     ...correctionsViolations,
+    ...employeeImportViolations,
     ...employeesViolations,
     ...filesViolations,
     ...holidaysViolations,

@@ -1,0 +1,10 @@
+export const EMPLOYEE_IMPORT_VIOLATION_CODES = [
+  'import_header_missing',
+  'import_multiple_sheets',
+  'import_no_rows',
+  'import_not_utf8',
+  'import_too_large',
+  'import_too_many_rows',
+  'import_unclosed_quote',
+  'import_unreadable_workbook',
+] as const;
