@@ -52,7 +52,11 @@ const EDITS: { assignment: Assignment; dayIndex: number; note: string }[] = [
   { assignment: ['amara', 'warehouse', 'late'], dayIndex: 1, note: 'Late container at dock 3' },
 ];
 
-function buildDetails({ centers }: SeedData, [, center, hours]: Assignment, note = ''): ShiftDetails {
+function buildDetails(
+  { centers }: SeedData,
+  [, center, hours]: Assignment,
+  note = '',
+): ShiftDetails {
   return { centerId: centers[center].id, ...HOURS[hours], note };
 }
 

@@ -4,6 +4,7 @@ import { normalizeSearchText } from '@larkshift/domain/search/normalizeSearchTex
 import type { DateRange } from '@larkshift/domain/time/calendarDates';
 
 import type { RecordFilter, RecordQuery } from './recordQuery';
+import { buildRequestRangeFilters } from './requests.service';
 
 export interface TeamFilter {
   /** Ignored while there is a search text. */
@@ -29,21 +30,6 @@ export function buildTeamMembersQuery(
   return { collectionName: 'employees', filters, order: ['sortName', 'asc'] };
 }
 
-/** For HR. The company's headcount bounds the result. */
-export function buildEmployeesByStatusQuery(
-  companyId: string,
-  active: boolean,
-): RecordQuery<'employees'> {
-  return {
-    collectionName: 'employees',
-    filters: [
-      ['companyId', '==', companyId],
-      ['active', '==', active],
-    ],
-    order: ['sortName', 'asc'],
-  };
-}
-
 /** Without `employeeIds` it selects the whole company, which only HR can read. */
 export function buildClockStatesQuery(
   companyId: string,
@@ -55,7 +41,7 @@ export function buildClockStatesQuery(
 /** Without `employeeIds` it selects the whole company, which only HR can read. */
 export function buildApprovedRequestsQuery(
   companyId: string,
-  { startDate, endDate }: DateRange,
+  range: DateRange,
   employeeIds?: string[],
 ): RecordQuery<'requests'> {
   return {
@@ -63,10 +49,8 @@ export function buildApprovedRequestsQuery(
     filters: [
       ['companyId', '==', companyId],
       ['status', '==', 'approved'],
-      ['endDate', '>=', startDate],
-      ['startDate', '<=', endDate],
+      ...buildRequestRangeFilters(range),
     ],
     employeeIds,
-    order: ['endDate', 'asc'],
   };
 }

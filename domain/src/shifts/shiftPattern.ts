@@ -6,7 +6,8 @@ import type { Violation } from '../violations/violation';
 import { findDetailsViolation, shiftDetailsSchema } from './shiftDetails';
 import { findNonexistentTime } from './shiftSlot';
 
-const MAX_REPEAT_DAY_COUNT = 365;
+/** Reaches the same date of the next year across a leap day too. */
+const MAX_REPEAT_DAY_COUNT = 366;
 
 /** Leaves room for a week's copy and a next-day end within the range of instantSchema. */
 export const planDateSchema = dateSchema.refine((date) => getDateYear(date) < 2099);

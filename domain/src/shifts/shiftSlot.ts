@@ -3,7 +3,12 @@ import { MINUTE_MS, roundToMinutes } from '../time/durations';
 import { toInstant, toTypedInstant, toWallClock, type WallClock } from '../time/wallClock';
 import type { Violation } from '../violations/violation';
 import type { Shift } from './shift';
-import { calculateSpanMinutes, endsNextDay, type ShiftDetails, type ShiftTimes } from './shiftDetails';
+import {
+  calculateSpanMinutes,
+  endsNextDay,
+  type ShiftDetails,
+  type ShiftTimes,
+} from './shiftDetails';
 
 /** A dated shift that is not assigned to an employee yet. */
 export type ShiftSlot = Omit<Shift, 'id' | 'companyId' | 'employeeId' | 'seriesId'>;

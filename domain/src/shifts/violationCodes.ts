@@ -1,5 +1,4 @@
 export const SHIFT_VIOLATION_CODES = [
-  'shift_center_archived',
   'shift_copy_same_week',
   'shift_employee_inactive',
   'shift_overlap',

@@ -17,6 +17,6 @@ export function describeShiftDetails(
   timezone: string,
 ): AuditValues {
   const { startTime, endTime, theoreticalMinutes, note } = getShiftDetails(shift, timezone);
-  const timeRange = `${startTime} – ${endTime}`;
+  const timeRange = `${startTime}–${endTime}`;
   return { timeRange, theoreticalMinutes, centerName, ...(note && { note }) };
 }

@@ -74,8 +74,9 @@ export async function loadRequests(
   const query = getCollection(db, 'requests')
     .where('companyId', '==', caller.companyId)
     .where('employeeId', '==', employeeId)
-    .where('endDate', '>=', startDate);
-  return listRecords(await query.get()).filter((request) => request.startDate <= endDate);
+    .where('endDate', '>=', startDate)
+    .where('startDate', '<=', endDate);
+  return listRecords(await query.get());
 }
 
 export async function loadHolidays(

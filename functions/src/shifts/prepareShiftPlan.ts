@@ -32,7 +32,7 @@ export function assertEmployeeActive({ active, fullName }: Employee): void {
 }
 
 export function assertCenterInUse({ archived, name }: Center): void {
-  if (archived) throw new ViolationError('shift_center_archived', { name });
+  if (archived) throw new ViolationError('archived_center_chosen', { name });
 }
 
 async function loadCenters(context: CallerContext, { source }: ShiftPlan): Promise<Center[]> {

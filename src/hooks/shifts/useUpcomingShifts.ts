@@ -11,7 +11,7 @@ import { useSession } from '../session/useSession';
 import { useToday } from '../time/useCurrentTime';
 
 /** A night shift's clock-in window, and an unsent event, can reach back this far. */
-const PAST_DAY_COUNT = 2;
+export const PAST_DAY_COUNT = 2;
 
 export const MAX_UPCOMING_SHIFT_COUNT = 90;
 

@@ -1,6 +1,6 @@
 import type { ListedPresenceStatus } from '@larkshift/domain/shifts/getPresence';
 
-import { buildEmployeesByStatusQuery } from '@/services/team.service';
+import { buildEmployeeSearchQuery } from '@/services/employees.service';
 
 import { combineQueryResults, mapQueryResult, type QueryResult } from '../queries/queryResult';
 import { useLiveQuery } from '../queries/useLiveQuery';
@@ -11,14 +11,17 @@ import { usePresence } from './usePresence';
 export function useCompanyPresence(): QueryResult<Record<ListedPresenceStatus, number>> {
   const result = combineQueryResults({
     presenceById: usePresence(),
-    inactiveEmployees: useLiveQuery(buildEmployeesByStatusQuery(useSession().company.id, false)),
+    inactiveEmployees: useLiveQuery(
+      buildEmployeeSearchQuery(useSession().company.id, { searchText: '', group: 'deactivated' }),
+    ),
   });
 
   return mapQueryResult(result, ({ presenceById, inactiveEmployees }) => {
     const inactiveIds = new Set(inactiveEmployees.map(({ id }) => id));
     const countEmployees = (status: ListedPresenceStatus): number =>
-      [...presenceById].filter(([id, presence]) => presence.status === status && !inactiveIds.has(id))
-        .length;
+      [...presenceById].filter(
+        ([id, presence]) => presence.status === status && !inactiveIds.has(id),
+      ).length;
     return {
       working: countEmployees('working'),
       on_break: countEmployees('on_break'),

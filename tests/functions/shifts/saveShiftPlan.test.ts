@@ -57,7 +57,10 @@ describe('a pattern', () => {
       repeat: { weekdays: [1], endDate: '2027-03-29' },
       details: { startTime: '06:00' },
     });
-    expect(await listStartTimes()).toEqual(['2027-03-22T05:00:00.000Z', '2027-03-29T04:00:00.000Z']);
+    expect(await listStartTimes()).toEqual([
+      '2027-03-22T05:00:00.000Z',
+      '2027-03-29T04:00:00.000Z',
+    ]);
   });
 
   test.each([
@@ -96,7 +99,7 @@ describe('a pattern', () => {
         action: 'shifts_assigned',
         actorName: 'Elena Ruiz',
         subjectName: 'Lucía Moreno',
-        after: { shiftCount: 3, timeRange: '09:00 – 17:30', centerName: 'Harbour Warehouse' },
+        after: { shiftCount: 3, timeRange: '09:00–17:30', centerName: 'Harbour Warehouse' },
       },
     ]);
   });
@@ -176,7 +179,7 @@ describe.each([
 
   test('for an archived center', async () => {
     await saveRecord('centers', { ...fixture.center, archived: true });
-    await expectRefusal({}, 'shift_center_archived');
+    await expectRefusal({}, 'archived_center_chosen');
   });
 
   test('when one date is in a closed month', async () => {

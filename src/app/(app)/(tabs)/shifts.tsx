@@ -1,17 +1,24 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactNode, useState } from 'react';
 
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { TabScreen } from '@/components/ui/TabScreen';
+import { OwnSchedule } from '@/components/screens/shifts/OwnSchedule';
+import { TeamSchedules } from '@/components/screens/team/TeamSchedules';
+import { TeamSwitch } from '@/components/screens/team/TeamSwitch';
+import { useSession } from '@/hooks/session/useSession';
+import { useScheduleParams } from '@/hooks/shifts/useScheduleParams';
+
+function Schedules({ linkedDate }: { linkedDate: string | undefined }): ReactNode {
+  const hasTeam = useSession().employee.role !== 'employee';
+  const [showsTeam, setShowsTeam] = useState(false);
+  const teamSwitch = hasTeam && <TeamSwitch value={showsTeam} onChange={setShowsTeam} />;
+  return hasTeam && showsTeam ? (
+    <TeamSchedules teamSwitch={teamSwitch} />
+  ) : (
+    <OwnSchedule linkedDate={linkedDate} teamSwitch={teamSwitch} />
+  );
+}
 
 export default function ShiftsScreen(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <TabScreen title={t('common.tabs.shifts')}>
-      <ScrollContent>
-        <Skeleton cardHeight={80} />
-      </ScrollContent>
-    </TabScreen>
-  );
+  const { date } = useScheduleParams();
+  // The tab stays mounted, so a notification's date resets it through the key.
+  return <Schedules key={date} linkedDate={date} />;
 }

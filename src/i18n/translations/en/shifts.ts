@@ -16,7 +16,6 @@ export const shifts = {
 };
 
 export const shiftsViolations = {
-  shift_center_archived: '{{name}} is archived. Choose another center.',
   shift_copy_same_week: 'Choose a different week to copy to.',
   shift_employee_inactive: '{{name}} is deactivated and can’t be given shifts.',
   shift_overlap: 'This overlaps another shift on {{date, date}}.',

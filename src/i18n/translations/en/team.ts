@@ -1,1 +1,43 @@
-export const team = {};
+export const team = {
+  title: 'Team',
+  week: 'Week',
+  month: 'Month',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  allCenters: 'All centers',
+  noCenter: 'No center',
+  search: 'Search people',
+  page: 'Page {{pageNumber}}',
+  previousPage: 'Previous page',
+  nextPage: 'Next page',
+  workingNow: '{{workingCount}} of {{memberCount}} working now',
+  workingOnPage: '{{workingCount}} working on this page',
+  startsAt: 'Starts {{time}}',
+  clockedInAt: 'In at {{time}}',
+  until: 'until {{date, date}}',
+  presenceTitle: 'Right now',
+  presence: {
+    working: 'Working',
+    on_break: 'On break',
+    not_in: 'Not in yet',
+    on_leave: 'On leave',
+    clocked_out: 'Clocked out',
+  },
+  nobody: {
+    working: 'Nobody is working right now',
+    on_break: 'Nobody is on a break',
+    not_in: 'Nobody is late',
+    on_leave: 'Nobody is on leave today',
+  },
+  updatesLive: 'This list updates as people clock in and out.',
+  empty: {
+    team: {
+      title: 'Nobody reports to you yet',
+      message: 'When HR adds people to your team, their shifts appear here.',
+    },
+    center: {
+      title: 'Nobody at this center',
+      message: 'Choose another center or other dates.',
+    },
+  },
+};

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '@/components/ui/FormScreen';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import type { PlanSubmission, SubmissionProgress } from '@/hooks/shiftPlanning/usePlanSubmission';
+
+import { ReviewSheet } from './ReviewSheet';
+
+interface PlanFormScreenProps {
+  title: string;
+  submission: PlanSubmission;
+  isDirty: boolean;
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+function PlanProgress({ stage, doneCount, totalCount }: SubmissionProgress): ReactNode {
+  const { t } = useTranslation();
+  if (totalCount === 1) return null;
+  return (
+    <>
+      <Text variant="detail" color="muted" tabular aria-live="polite">
+        {t(`shiftPlanning.progress.${stage}`, { doneCount, totalCount })}
+      </Text>
+      <ProgressBar segments={[{ value: doneCount, color: 'primary' }]} total={totalCount} />
+    </>
+  );
+}
+
+/** The frame of a form that creates shifts: its review, its progress and its retry. */
+export function PlanFormScreen({
+  title,
+  submission: { review, progress, savedShiftCount, mutation },
+  isDirty,
+  onSubmit,
+  children,
+}: PlanFormScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const isInterrupted = progress?.stage === 'interrupted';
+  return (
+    <FormScreen
+      title={title}
+      submitLabel={t(isInterrupted ? 'common.retry' : 'shiftPlanning.review.open')}
+      onSubmit={onSubmit}
+      isDirty={isDirty || progress !== null}
+      mutation={mutation}
+      successMessage={t('shiftPlanning.saved', { count: savedShiftCount })}
+      footer={progress && <PlanProgress {...progress} />}
+    >
+      {children}
+      {review && <ReviewSheet {...review} />}
+    </FormScreen>
+  );
+}
