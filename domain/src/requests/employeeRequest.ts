@@ -37,6 +37,18 @@ export const requestDraftSchema = attachmentFieldsSchema.extend({
 });
 export type RequestDraft = z.infer<typeof requestDraftSchema>;
 
+/** An approver's change to approved leave. */
+const leaveAmendmentSchema = z.object({
+  type: z.enum(['shortened', 'revoked']),
+  actorId: idSchema,
+  actorName: z.string(),
+  reason: z.string(),
+  previousStartDate: dateSchema,
+  previousEndDate: dateSchema,
+  createdAt: instantSchema,
+});
+export type LeaveAmendment = z.infer<typeof leaveAmendmentSchema>;
+
 /** The author's write omits the fields that have a default; only the server writes those. */
 export const employeeRequestSchema = employeeRecordSchema.extend({
   ...requestDraftSchema.shape,
@@ -50,6 +62,8 @@ export const employeeRequestSchema = employeeRecordSchema.extend({
   days: z.number().default(0),
   /** The working dates that the leave covers, less vacation dates given back by sick leave. */
   countedDates: z.array(dateSchema).default([]),
+  /** The counted vacation dates of which a half day of sick leave gave back half. */
+  halfCountedDates: z.array(dateSchema).default([]),
   /** The HR administrator who filed the request on the employee's behalf. */
   filedBy: idSchema.nullable().default(null),
   filedByName: z.string().nullable().default(null),
@@ -58,7 +72,17 @@ export const employeeRequestSchema = employeeRecordSchema.extend({
   decidedAt: instantSchema.nullable().default(null),
   decisionComment: z.string().default(''),
   selfApproved: z.boolean().default(false),
+  amendments: z.array(leaveAmendmentSchema).default([]),
   /** The broken rule, when the server declined the request. */
   violation: violationSchema.nullable().default(null),
 });
 export type EmployeeRequest = z.infer<typeof employeeRequestSchema>;
+
+export function isLeaveCategory(category: RequestCategory): category is LeaveCategory {
+  return LEAVE_CATEGORIES.some((leaveCategory) => leaveCategory === category);
+}
+
+/** True for leave that counts: verified, and either pending or approved. */
+export function isActiveLeave({ category, status, verified }: EmployeeRequest): boolean {
+  return verified && isLeaveCategory(category) && (status === 'pending' || status === 'approved');
+}

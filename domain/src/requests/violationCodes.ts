@@ -1,1 +1,15 @@
-export const REQUEST_VIOLATION_CODES = [] as const;
+export const REQUEST_VIOLATION_CODES = [
+  'adjustment_limit_reached',
+  'document_description_required',
+  'half_day_spans_dates',
+  'insufficient_balance',
+  'leave_end_before_start',
+  'leave_not_approved',
+  'leave_not_shorter',
+  'leave_overlap',
+  'leave_too_long',
+  'no_working_days',
+  'own_request',
+  'request_not_pending',
+  'request_unverifiable',
+] as const;

@@ -4,6 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
+import {
+  formatPendingCount,
+  usePendingApprovalCount,
+} from '@/hooks/approvals/usePendingApprovalCount';
 import { useColors } from '@/styles/theme';
 import { typography } from '@/styles/tokens';
 
@@ -21,6 +25,15 @@ export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const approvalCount = usePendingApprovalCount();
+  const pendingCount = formatPendingCount(approvalCount);
+  const approvalBadge = approvalCount > 0 && {
+    tabBarBadge: pendingCount,
+    tabBarAccessibilityLabel: t('approvals.tabLabel', {
+      name: t('common.tabs.requests'),
+      pendingCount,
+    }),
+  };
   return (
     <Tabs
       screenOptions={{
@@ -28,6 +41,7 @@ export default function TabsLayout(): ReactNode {
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { ...typography.caption, fontWeight: '500' },
+        tabBarBadgeStyle: { backgroundColor: colors.alertFill, color: colors.onHeader },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, backgroundColor: colors.surface },
       }}
     >
@@ -45,6 +59,7 @@ export default function TabsLayout(): ReactNode {
                 color={focused ? 'primary' : 'muted'}
               />
             ),
+            ...(route === 'requests' && approvalBadge),
           }}
         />
       ))}
