@@ -1,5 +1,4 @@
 import type { Employee } from '@larkshift/domain/employees/employee';
-import { useEffect, useState } from 'react';
 
 import {
   buildEmployeeSearchQuery,
@@ -10,17 +9,12 @@ import {
 import { type PagedQueryResult, usePagedQuery } from '../queries/usePagedQuery';
 import { type ServerMutation, useServerMutation } from '../queries/useServerMutation';
 import { useSession } from '../session/useSession';
-
-const SEARCH_DEBOUNCE_MS = 200;
+import { useDebouncedValue } from '../useDebouncedValue';
 
 /** For HR. Matches the start of any word of the name, or of the employee number. */
 export function useEmployeeSearch(search: EmployeeSearch): PagedQueryResult<Employee> {
   const companyId = useSession().company.id;
-  const [searchText, setSearchText] = useState(search.searchText);
-  useEffect(() => {
-    const timer = setTimeout(() => setSearchText(search.searchText), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [search.searchText]);
+  const searchText = useDebouncedValue(search.searchText);
   return usePagedQuery(buildEmployeeSearchQuery(companyId, { ...search, searchText }));
 }
 

@@ -1,0 +1,153 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestContext } from '../../dev/fixtures/context';
+import {
+  buildTestEmployee,
+  createRandomId,
+  createTestCenter,
+  createTestCompany,
+  createTestEmployee,
+} from '../../dev/fixtures/records';
+import { getCollection } from '../../functions/src/core/collections';
+import { deactivateEmployee } from '../../functions/src/employees';
+import { listPasswordMails } from '../support/employeeAccounts';
+import { renderApp, signInAs, submitSignIn } from '../support/renderApp';
+import { readRecord, runCallable } from '../support/serverRecords';
+import { enterText, openPath, pressButton, selectOption } from '../support/userActions';
+
+const SEARCH_LABEL = 'Search by name or ID';
+
+let company;
+let hr;
+let employee;
+
+beforeEach(async () => {
+  company = await createTestCompany();
+  hr = await createTestEmployee(company, { fullName: 'Elena Ruiz', role: 'hr' });
+  employee = await createTestEmployee(company, { employeeNo: 'E-0142' });
+});
+
+async function openAsHr(path) {
+  const app = await signInAs(company, hr);
+  openPath(path);
+  return app;
+}
+
+function waitForNames(expectedNames) {
+  const listNames = () =>
+    screen.queryAllByText(/^(Elena|Lucía|Lucas) \w+$/).map(({ props }) => props.children);
+  return waitFor(() => expect(listNames()).toEqual(expectedNames));
+}
+
+test('finds one person among 1,000 by a surname typed without its accent', async () => {
+  const { db } = createTestContext();
+  const batch = db.batch();
+  for (let index = 0; index < 1000; index += 1) {
+    const fullName = index === 999 ? 'Zoe Ibáñez' : `Agent ${index}`;
+    const person = buildTestEmployee(company, { fullName });
+    batch.set(getCollection(db, 'employees').doc(person.id), person);
+  }
+  await batch.commit();
+  await openAsHr('/admin/employees');
+  await screen.findByText('Agent 0');
+  expect(screen.queryByText('Zoe Ibáñez')).toBeNull();
+
+  await enterText(SEARCH_LABEL, 'ibanez');
+  expect(await screen.findByText('Zoe Ibáñez')).toBeOnTheScreen();
+});
+
+test('each filter narrows the list, alone and with a search', async () => {
+  const center = await createTestCenter(company);
+  const fields = { fullName: 'Lucas Gil', firstSignInAt: null, defaultCenterId: center.id };
+  await createTestEmployee(company, fields);
+  await openAsHr('/admin/employees');
+  await waitForNames(['Elena Ruiz', 'Lucas Gil', 'Lucía Moreno']);
+
+  for (const [filterName, expectedName] of [
+    ['Not signed in', 'Lucas Gil'],
+    ['Managers and HR', 'Elena Ruiz'],
+    ['Harbour Warehouse', 'Lucas Gil'],
+  ]) {
+    await enterText(SEARCH_LABEL, '');
+    await selectOption(filterName);
+    await waitForNames([expectedName]);
+    await enterText(SEARCH_LABEL, 'moreno');
+    await waitForNames([]);
+    await enterText(SEARCH_LABEL, expectedName);
+    await waitForNames([expectedName]);
+  }
+});
+
+test('shows a duplicate employee ID once, and keeps the form', async () => {
+  await openAsHr('/admin/employees/new');
+  await enterText('Full name', 'Aitana Roig');
+  await enterText('Work e-mail', `${createRandomId()}@example.com`);
+  await enterText('Employee ID', 'E-0142');
+  await pressButton('Send invite');
+  await screen.findByText('Lucía Moreno already has the employee ID E-0142.');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Aitana Roig');
+});
+
+test('resends the invite of someone who has not signed in', async () => {
+  const invitee = await createTestEmployee(company, { fullName: 'Lucas Gil', firstSignInAt: null });
+  await openAsHr('/admin/employees?group=not_signed_in');
+  await pressButton(/^Lucas Gil/);
+  await pressButton('Resend invite');
+  await screen.findByText(`Link sent to ${invitee.email}`);
+  expect(await listPasswordMails(invitee.email)).toHaveLength(1);
+});
+
+test('shares the company code with the steps for signing in', async () => {
+  const { phone } = await openAsHr('/admin/employees');
+  await pressButton(/^Share the company code/);
+  expect(phone.localFiles.sharedTexts).toEqual([
+    expect.stringContaining(`Sign in with the company code ${company.code}`),
+  ]);
+});
+
+test('edits the working days and an allowance typed with a decimal comma', async () => {
+  await openAsHr(`/admin/employees/${employee.id}`);
+  await pressButton('Edit');
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Friday' }));
+  await enterText('Vacation days a year', '17,5');
+  await pressButton('Save');
+  await screen.findByText('Mon – Thu');
+  expect((await readRecord('employees', employee.id)).annualLeaveDays).toBe(17.5);
+});
+
+test('a changed e-mail address gets the link, and the old password stops working', async () => {
+  const email = `${createRandomId()}@example.com`;
+  await openAsHr(`/admin/employees/${employee.id}`);
+  await pressButton('Change e-mail');
+  await enterText('Work e-mail', email);
+  await pressButton('Save');
+  await screen.findByText('E-mail changed');
+  expect(await listPasswordMails(email)).toHaveLength(1);
+
+  await renderApp();
+  await submitSignIn({ companyCode: company.code, email });
+  expect(await screen.findByText('The e-mail or the password is wrong.')).toBeOnTheScreen();
+});
+
+test('deactivates a person after a confirmation, and reactivates them', async () => {
+  await openAsHr(`/admin/employees/${employee.id}`);
+  await pressButton('Deactivate account');
+  await pressButton('Deactivate');
+  await screen.findByText('Lucía Moreno was deactivated');
+  await pressButton('Reactivate account');
+  expect(await screen.findByRole('button', { name: 'Deactivate account' })).toBeOnTheScreen();
+});
+
+test('tells the last HR administrator why they cannot be deactivated', async () => {
+  await openAsHr(`/admin/employees/${hr.id}`);
+  await pressButton('Deactivate account');
+  await pressButton('Deactivate');
+  expect(await screen.findByText(/needs an active HR administrator/)).toBeOnTheScreen();
+});
+
+test('deactivation signs out a person who has the app open', async () => {
+  await signInAs(company, employee);
+  const input = { employeeId: employee.id, removesUpcomingShifts: true };
+  await runCallable(deactivateEmployee, hr, input);
+  expect(await screen.findByText(/Your account is not active/)).toBeOnTheScreen();
+});
