@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '@larkshift/domain/records/functionsRegion';
 import { type FirebaseOptions, initializeApp } from 'firebase/app';
 import { initializeAuth, type Persistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
@@ -8,15 +9,13 @@ import type { Backend } from '@/ports/backend';
 interface BackendSettings {
   options: FirebaseOptions;
   persistence: Persistence;
-  region?: string;
-  appName?: string;
 }
 
-export function createBackend({ options, persistence, region, appName }: BackendSettings): Backend {
-  const app = initializeApp(options, appName);
+export function createBackend({ options, persistence }: BackendSettings): Backend {
+  const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),
     db: getFirestore(app),
-    functions: getFunctions(app, region),
+    functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }

@@ -1,0 +1,61 @@
+import * as Location from 'expo-location';
+
+import { locationProvider } from '../locationProvider';
+
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  hasServicesEnabledAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+const POSITION = { coords: { latitude: 40, longitude: -3, accuracy: null }, timestamp: 1000.4 };
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.getCurrentPositionAsync.mockResolvedValue(POSITION);
+});
+
+test('returns a fix whose accuracy is unknown', async () => {
+  expect(await locationProvider.readLocation()).toEqual({
+    status: 'fixed',
+    fix: { lat: 40, lng: -3, accuracyM: null, capturedAt: 1000, isMocked: false },
+  });
+});
+
+test("passes on Android's mark of a mocked fix", async () => {
+  Location.getCurrentPositionAsync.mockResolvedValue({ ...POSITION, mocked: true });
+  expect((await locationProvider.readLocation()).fix.isMocked).toBe(true);
+});
+
+test('reports that location services are off', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+  expect(await locationProvider.readLocation()).toEqual({ status: 'services_off' });
+});
+
+test.each([
+  ['denied', { granted: false }],
+  ['approximate', { granted: true, ios: { accuracy: 'reduced' } }],
+  ['approximate', { granted: true, android: { accuracy: 'coarse' } }],
+])('reports %s for the permission %j', async (status, permission) => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue(permission);
+  expect(await locationProvider.readLocation()).toEqual({ status });
+});
+
+test('times out after 15 s without a fix', async () => {
+  Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => undefined));
+  const result = locationProvider.readLocation();
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(await result).toEqual({ status: 'timeout' });
+});
+
+test('does not count the time spent in the permission dialog', async () => {
+  Location.requestForegroundPermissionsAsync.mockReturnValue(
+    new Promise((resolve) => setTimeout(resolve, 60_000, { granted: true })),
+  );
+  const result = locationProvider.readLocation();
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect((await result).status).toBe('fixed');
+});

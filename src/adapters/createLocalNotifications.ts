@@ -1,0 +1,96 @@
+import * as Notifications from 'expo-notifications';
+
+import { i18n } from '@/i18n/i18n';
+import type {
+  LocalNotification,
+  LocalNotifications,
+  NotificationPermission,
+} from '@/ports/localNotifications';
+
+const CHANNEL_ID = 'default';
+
+/** Android needs a channel before it asks for permission or shows anything. iOS ignores the call. */
+async function createChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: i18n.t('common.appName'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function toPermission(status: { granted: boolean; canAskAgain: boolean }): NotificationPermission {
+  if (status.granted) return 'granted';
+  return status.canAskAgain ? 'undetermined' : 'denied';
+}
+
+async function scheduleNotification(
+  { id, title, body, path }: LocalNotification,
+  trigger: Notifications.NotificationTriggerInput,
+): Promise<void> {
+  const content = { title, body, data: { path }, sound: true };
+  await Notifications.scheduleNotificationAsync({ identifier: id, content, trigger });
+}
+
+export function createLocalNotifications(): LocalNotifications {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+
+  // Operations run in order, so a schedule in progress cannot outlive the clearAll of a sign-out.
+  let lastOperation = Promise.resolve();
+  function runInOrder(operation: () => Promise<void>): Promise<void> {
+    lastOperation = lastOperation.then(operation, operation);
+    return lastOperation;
+  }
+
+  return {
+    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+
+    async requestPermission() {
+      await createChannel();
+      return toPermission(await Notifications.requestPermissionsAsync());
+    },
+
+    present: (notification) =>
+      runInOrder(async () => {
+        await createChannel();
+        await scheduleNotification(notification, { channelId: CHANNEL_ID });
+      }),
+
+    replaceScheduled: (notifications) =>
+      runInOrder(async () => {
+        await createChannel();
+        await Notifications.cancelAllScheduledNotificationsAsync();
+        const type = Notifications.SchedulableTriggerInputTypes.DATE;
+        for (const notification of notifications) {
+          await scheduleNotification(notification, {
+            type,
+            date: notification.at,
+            channelId: CHANNEL_ID,
+          });
+        }
+      }),
+
+    clearAll: () =>
+      runInOrder(async () => {
+        await Notifications.cancelAllScheduledNotificationsAsync();
+        await Notifications.dismissAllNotificationsAsync();
+      }),
+
+    onTap(handler) {
+      const handleResponse = (response: Notifications.NotificationResponse | null): void => {
+        const path = response?.notification.request.content.data?.path;
+        if (typeof path !== 'string') return;
+        Notifications.clearLastNotificationResponse();
+        handler(path);
+      };
+      handleResponse(Notifications.getLastNotificationResponse());
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
+    },
+  };
+}
