@@ -1,2 +1,3 @@
-// The Functions emulator does not serve this project, so no trigger runs unless a test calls it.
-process.env.GCLOUD_PROJECT = 'demo-larkshift-handlers';
+import { HANDLER_PROJECT_ID } from '../../dev/emulators/emulatorSettings';
+
+process.env.GCLOUD_PROJECT = HANDLER_PROJECT_ID;
