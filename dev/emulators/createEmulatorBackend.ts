@@ -11,7 +11,6 @@ interface EmulatorBackendSettings {
   host: string;
   ports: EmulatorPorts;
   persistence: Persistence;
-  appName?: string;
 }
 
 export function createEmulatorBackend({

@@ -28,6 +28,8 @@ interface FormScreenProps {
   successMessage: string;
   /** Shown above the submit button, such as progress. */
   footer?: ReactNode;
+  /** The children are a GroupedList, which scrolls by itself. */
+  isList?: boolean;
   children: ReactNode;
 }
 
@@ -46,6 +48,7 @@ export function FormScreen({
   mutation,
   successMessage,
   footer,
+  isList = false,
   children,
 }: FormScreenProps): ReactNode {
   const { t } = useTranslation();
@@ -70,13 +73,17 @@ export function FormScreen({
           headerLeft: () => <TextButton label={t('common.cancel')} onPress={closeForm} />,
         }}
       />
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xxl}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[contentStyles.stack, styles.content]}
-      >
-        {children}
-      </KeyboardAwareScrollView>
+      {isList ? (
+        <View style={[styles.screen, styles.content]}>{children}</View>
+      ) : (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + spacing.xxl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[contentStyles.stack, styles.content]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      )}
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <View
           style={styles.footer}

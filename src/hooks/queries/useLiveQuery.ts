@@ -85,6 +85,10 @@ export function useLiveQuery<Name extends CollectionName>(
   return recordQuery ? result : { ...result, status: 'ready', data: result.data ?? [] };
 }
 
+export function getLiveRecordKey(collectionName: CollectionName, id: string): QueryKey {
+  return ['record', collectionName, id];
+}
+
 /** Follows one existing record. A missing or unreadable record gives the status "error". */
 export function useLiveRecord<Name extends CollectionName>(
   collectionName: Name,
@@ -93,7 +97,7 @@ export function useLiveRecord<Name extends CollectionName>(
   const { db } = useDependencies().backend;
   const reference = { collectionName, id };
   return useSubscription({
-    queryKey: ['record', collectionName, id],
+    queryKey: getLiveRecordKey(collectionName, id),
     source: reference,
     subscribe: (onData, onError) => subscribeToRecord(db, reference, onData, onError),
   });
