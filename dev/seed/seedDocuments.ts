@@ -46,9 +46,13 @@ async function addDocument(
     .update({ readAt: new Date(context.now) });
 }
 
-async function addPayslip(seedData: SeedData, employee: Employee, age: number): Promise<void> {
+async function addPayslip(
+  seedData: SeedData,
+  employee: Employee,
+  monthsAgo: number,
+): Promise<void> {
   const { company, people, today } = seedData;
-  const period = addMonthsToMonth(getDateMonth(today), -age);
+  const period = addMonthsToMonth(getDateMonth(today), -monthsAgo);
   const date = getMonthRange(period).endDate;
   await addDocument(seedData, employee, {
     type: 'payslip',
@@ -100,14 +104,14 @@ async function addCertificate(seedData: SeedData, employee: Employee): Promise<v
   });
 }
 
+/** Only uploads of one date overlap: the cleanup deletes an unfinished upload from a day earlier. */
 export async function seedDocuments(seedData: SeedData): Promise<void> {
   const { lucia, marco, elena } = seedData.people;
-  await Promise.all([
-    ...Object.values(seedData.people).map((employee) => addPayslip(seedData, employee, 1)),
-    ...[lucia, marco, elena].flatMap((employee) => [
-      addContract(seedData, employee),
-      ...[2, 3, 4].map((age) => addPayslip(seedData, employee, age)),
-    ]),
-    addCertificate(seedData, lucia),
-  ]);
+  const mainLogins = [lucia, marco, elena];
+  for (const monthsAgo of [4, 3, 2, 1]) {
+    const recipients = monthsAgo === 1 ? Object.values(seedData.people) : mainLogins;
+    await Promise.all(recipients.map((employee) => addPayslip(seedData, employee, monthsAgo)));
+  }
+  await Promise.all(mainLogins.map((employee) => addContract(seedData, employee)));
+  await addCertificate(seedData, lucia);
 }
