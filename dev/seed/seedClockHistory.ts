@@ -19,7 +19,7 @@ const INCIDENTS: Partial<Record<PersonKey, Record<number, Incident>>> = {
   lucia: { 1: 'offline', 12: 'offline', 30: 'offline' },
   tomas: { 0: 'offline', 4: 'offline', 9: 'offline', 21: 'offline' },
   jonas: { 0: 'missing_clock_out' },
-  omar: { 1: 'rejected' },
+  inmaculada: { 1: 'rejected' },
 };
 
 const INCIDENT_TYPES: Record<Incident, ClockEventType[]> = {

@@ -40,7 +40,8 @@ export interface ClockQueueState extends ClockQueue {
   enqueueTap: (queuedTap: QueuedTap) => Promise<void>;
   /** Sends now, without waiting for the backoff. Never rejects. */
   flushQueue: () => Promise<void>;
-  dismissRefusals: () => Promise<void>;
+  /** Takes the ids that the user saw, because another refusal may be about to be persisted. */
+  dismissRefusals: (eventIds: string[]) => Promise<void>;
   dismissUnreadableTaps: () => Promise<void>;
 }
 
@@ -144,10 +145,10 @@ export function createClockQueueStore({
         void flushQueue();
       },
 
-      dismissRefusals: () =>
+      dismissRefusals: (eventIds) =>
         updateQueue((queue) => ({
           ...queue,
-          results: queue.results.filter((result) => !isRefusal(result)),
+          results: queue.results.filter(({ event }) => !eventIds.includes(event.id)),
         })),
 
       dismissUnreadableTaps: () => updateQueue((queue) => ({ ...queue, hasUnreadableTaps: false })),

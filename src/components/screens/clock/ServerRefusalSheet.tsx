@@ -22,7 +22,9 @@ export function ServerRefusalSheet(): ReactNode {
   // The sheet closes even when storage fails; it then shows again at the next launch.
   const closeSheet = (): void => {
     setDismissedEventId(lastEvent.id);
-    dismissRefusals().catch((error: unknown) => console.warn('Dismissing refusals failed', error));
+    dismissRefusals(refusals.map(({ event }) => event.id)).catch((error: unknown) =>
+      console.warn('Dismissing refusals failed', error),
+    );
   };
   return (
     <Sheet title={t('clock.refusalTitle')} isGrouped onClose={closeSheet}>
