@@ -82,7 +82,8 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: TEST_FILES,
+    // The Scenario type already annotates each scenario's functions.
+    ignores: [...TEST_FILES, 'dev/screenshots/scenarios/**'],
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',

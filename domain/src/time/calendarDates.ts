@@ -1,11 +1,10 @@
-import {
-  addDays,
-  addMonths,
-  differenceInCalendarDays,
-  getISODay,
-  formatISO,
-  lastDayOfMonth,
-} from 'date-fns';
+// One path per function, because Metro would bundle all of date-fns for an import of its index.
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
 /** Both ends are inclusive. */
 export interface DateRange {

@@ -1,7 +1,8 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo } from 'react';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+// PaperProvider would add a second icon font to the bundle, for components that the app does not use.
+import { ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 
 import { useColors, useIsDarkMode } from '@/styles/theme';
 
@@ -9,28 +10,26 @@ import { useColors, useIsDarkMode } from '@/styles/theme';
 export function ThemeProviders({ children }: { children: ReactNode }): ReactNode {
   const isDarkMode = useIsDarkMode();
   const colors = useColors();
+  const paperBase = usePaperTheme();
 
   const { paperTheme, navigationTheme } = useMemo(() => {
     const { primary, background, surface, text, border, alertFill } = colors;
-    const paperBase = isDarkMode ? MD3DarkTheme : MD3LightTheme;
+    const paperColors = { primary, background, surface, onSurface: text, outlineVariant: border };
     return {
-      paperTheme: {
-        ...paperBase,
-        colors: { ...paperBase.colors, primary, background, surface, onSurface: text },
-      },
+      paperTheme: { ...paperBase, dark: isDarkMode, colors: { ...paperBase.colors, ...paperColors } },
       navigationTheme: {
         ...(isDarkMode ? DarkTheme : DefaultTheme),
         colors: { primary, background, card: background, text, border, notification: alertFill },
       },
     };
-  }, [colors, isDarkMode]);
+  }, [colors, isDarkMode, paperBase]);
 
   return (
-    <PaperProvider theme={paperTheme}>
+    <PaperThemeProvider theme={paperTheme}>
       <ThemeProvider value={navigationTheme}>
         <StatusBar style="auto" />
         {children}
       </ThemeProvider>
-    </PaperProvider>
+    </PaperThemeProvider>
   );
 }
