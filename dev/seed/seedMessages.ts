@@ -1,4 +1,3 @@
-import type { Employee } from '@larkshift/domain/employees/employee';
 import { addDaysToDate } from '@larkshift/domain/time/calendarDates';
 import { MINUTE_MS } from '@larkshift/domain/time/durations';
 import { toInstant } from '@larkshift/domain/time/wallClock';
@@ -68,15 +67,18 @@ const THREADS: [employee: PersonKey, messages: SeedMessage[]][] = [
   ],
 ];
 
-async function markNotificationsRead(reader: Employee, threadId: string, at: number) {
-  const { docs } = await getCollection(createTestContext().db, 'notifications')
-    .where('employeeId', '==', reader.id)
+/** Covers the notifications of the earlier seed steps too, so that only recent ones are unread. */
+async function markOldNotificationsRead({ company, today, now }: SeedData): Promise<void> {
+  const { db } = createTestContext();
+  const cutoff = toInstant({ date: addDaysToDate(today, -1), time: '00:00' }, company.timezone);
+  const { docs } = await getCollection(db, 'notifications')
+    .where('companyId', '==', company.id)
     .get();
+  const batch = db.batch();
   for (const snapshot of docs) {
-    const { content } = snapshot.data();
-    if (content.type !== 'message_received' || content.threadEmployeeId !== threadId) continue;
-    await snapshot.ref.update({ readAt: new Date(at) });
+    if (snapshot.data().createdAt < cutoff) batch.update(snapshot.ref, { readAt: new Date(now) });
   }
+  await batch.commit();
 }
 
 async function seedThread(
@@ -90,7 +92,6 @@ async function seedThread(
     const readAt = sentAt - MINUTE_MS;
     const readerContext = createCallerContext(sender, readAt);
     await handleMarkMessagesRead(readerContext, { employeeId, lastSentAt: readAt });
-    await markNotificationsRead(sender, employeeId, readAt);
 
     const attachment =
       fileName &&
@@ -105,7 +106,9 @@ async function seedThread(
 }
 
 export async function seedMessages(seedData: SeedData): Promise<void> {
-  await Promise.all(
-    THREADS.map(([key, messages]) => seedThread(seedData, seedData.people[key].id, messages)),
-  );
+  // In sequence, because on the emulator a transaction's query locks the whole collection.
+  for (const [key, messages] of THREADS) {
+    await seedThread(seedData, seedData.people[key].id, messages);
+  }
+  await markOldNotificationsRead(seedData);
 }

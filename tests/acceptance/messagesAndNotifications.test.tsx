@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 import { createPushGateway } from '@/adapters/createPushGateway';
 
@@ -11,7 +12,14 @@ import {
 } from '../../dev/fixtures/records';
 import { createTestPhone, signInAs } from '../support/renderApp';
 import { findRecords } from '../support/serverRecords';
-import { enterText, openPath, pressButton, selectOption, setOnline } from '../support/userActions';
+import {
+  enterText,
+  openPath,
+  openTab,
+  pressButton,
+  selectOption,
+  setOnline,
+} from '../support/userActions';
 
 const SHIFT_CHANGE = { type: 'shifts_changed', change: 'added', startDate: '2027-01-11' };
 
@@ -35,12 +43,15 @@ function listMessages() {
 }
 
 describe('messages', () => {
-  test('shows a message as sending, then as sent', async () => {
-    await signInAs(company, employee);
+  test('shows a message as sending on a stalled connection, then as sent', async () => {
+    const { backend } = await signInAs(company, employee);
     await pressButton('Messages');
+    await screen.findByText('No messages yet.');
+    await disableNetwork(backend.db);
     await enterText('Message HR', ' Is Friday a holiday? ');
     await pressButton('Send');
     await screen.findByText('Sending…');
+    await enableNetwork(backend.db);
     await screen.findByText(/· Sent$/);
     expect(await listMessages()).toMatchObject([
       { body: 'Is Friday a holiday?', fromRole: 'employee', employeeId: employee.id },
@@ -116,7 +127,7 @@ describe('notifications', () => {
     await pressButton('Notifications, 1 unread');
     await pressButton(/^Your shifts changed, Shifts were added, starting 11 Jan/);
     await screen.findByRole('heading', { name: 'Shifts' });
-    fireEvent.press(screen.getByLabelText('Clock'));
+    await openTab('Clock');
     expect(await screen.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
   });
 
@@ -124,9 +135,9 @@ describe('notifications', () => {
     await Promise.all([createNotification(), createNotification()]);
     await signInAs(company, employee);
     await pressButton('Notifications, 2 unread');
-    await screen.findAllByRole('button', { name: /Unread$/ });
+    await screen.findAllByLabelText(/Unread$/);
     await pressButton('Mark all as read');
-    await waitFor(() => expect(screen.queryAllByRole('button', { name: /Unread$/ })).toEqual([]));
+    await waitFor(() => expect(screen.queryAllByLabelText(/Unread$/).length).toBe(0));
   });
 
   test('asks for permission only when the user presses Allow', async () => {

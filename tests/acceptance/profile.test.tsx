@@ -60,7 +60,13 @@ function waitForScheduledIds(phone, expectedIds) {
 test("shows the employee's details", async () => {
   await signInAs(company, employee);
   await openTab('Profile');
-  const details = ['Warehouse operator', 'E-0142', 'Logistics', 'Harbour Warehouse', 'Marco Bianchi'];
+  const details = [
+    'Warehouse operator',
+    'E-0142',
+    'Logistics',
+    'Harbour Warehouse',
+    'Marco Bianchi',
+  ];
   for (const detail of details) expect(await screen.findByText(detail)).toBeOnTheScreen();
 });
 

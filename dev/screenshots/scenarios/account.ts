@@ -25,12 +25,14 @@ export const scenarios: Scenario[] = [
   { name: 'profile-hr', login: 'hr', path: '/profile' },
   {
     name: 'profile-language',
-    login: 'employee', path: '/profile',
+    login: 'employee',
+    path: '/profile',
     prepare: (page, translate) => pressButton(page, translate('account.language')),
   },
   {
     name: 'profile-sign-out',
-    login: 'employee', path: '/profile',
+    login: 'employee',
+    path: '/profile',
     prepare: (page, translate) => pressButton(page, translate('account.signOut.action')),
   },
   {
@@ -69,7 +71,8 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'lock-screen',
-    login: 'employee', path: '/profile',
+    login: 'employee',
+    path: '/profile',
     settings: { biometrics: 'not_recognized' },
     prepare: showLockScreen,
   },
@@ -77,7 +80,8 @@ export const scenarios: Scenario[] = [
   { name: 'messages-empty', login: 'newCompanyHr', path: '/messages' },
   {
     name: 'messages-send-failed',
-    login: 'employee', path: '/messages',
+    login: 'employee',
+    path: '/messages',
     prepare: async (page, translate) => {
       await page.evaluate('updatePreviewSettings({ isOnline: false })');
       await page.getByRole('textbox').fill('Thank you!');

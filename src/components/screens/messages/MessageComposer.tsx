@@ -1,7 +1,7 @@
 import { MAX_MESSAGE_LENGTH } from '@larkshift/domain/messages/message';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { ErrorBanner } from '@/components/ui/Banner';
 import { FieldError } from '@/components/ui/FieldError';
@@ -17,6 +17,7 @@ import { AttachmentSourceSheet } from '../files/AttachmentSourceSheet';
 import { SelectedFileRow } from '../files/SelectedFileRow';
 
 const MAX_INPUT_HEIGHT = 132;
+const MAX_FONT_SCALE = 2;
 
 export function MessageComposer({
   composer,
@@ -30,6 +31,9 @@ export function MessageComposer({
   const colors = useColors();
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
   const { draft, updateDraft, canSend } = composer;
+  // A multiline input does not always shrink back to one line when its text is cleared.
+  const extraScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE) - 1;
+  const emptyHeight = MIN_TARGET_SIZE + extraScale * typography.label.lineHeight;
 
   return (
     <View style={styles.composer}>
@@ -54,10 +58,10 @@ export function MessageComposer({
           aria-label={label}
           placeholder={label}
           placeholderTextColor={colors.muted}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={draft.body}
           onChangeText={(body) => updateDraft({ body })}
-          style={styles.input}
+          style={[styles.input, draft.body === '' && { height: emptyHeight }]}
         />
         <Touchable
           label={t('messages.send')}

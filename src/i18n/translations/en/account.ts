@@ -38,7 +38,7 @@ export const account = {
   lock: {
     prompt: 'Unlock Larkshift',
     greeting: 'Locked for {{name}}',
-    footnote: 'Your password always works too, when you have a connection.',
+    footnote: 'The password needs a connection.',
     notRecognized: 'That didn’t unlock the app. Try again, or use your password.',
     unlockWithPassword: 'Unlock with password',
     unlockWith: {
@@ -62,11 +62,11 @@ export const account = {
     settings: {
       shift_start: {
         label: 'Before a shift starts',
-        description: '{{minutes}} minutes before, if you haven’t clocked in',
+        description: '{{minutes}} minutes before, unless you have already clocked in',
       },
       shift_end: {
         label: 'After a shift ends',
-        description: '{{minutes}} minutes after, if you’re still clocked in',
+        description: '{{minutes}} minutes after, if you are still clocked in',
       },
     },
     notifications: {

@@ -46,7 +46,7 @@ export const notifications = {
       general: 'Hear about decisions, documents and shift changes.',
       requests: 'Know as soon as your request is decided.',
       messages: 'Know when you get a reply.',
-      reminders: 'Reminders need them to reach you.',
+      reminders: 'Needed for reminders.',
     },
   },
 };

@@ -40,7 +40,7 @@ export const account: typeof en.account = {
   lock: {
     prompt: 'Desbloquear Larkshift',
     greeting: 'Sesión bloqueada de {{name}}',
-    footnote: 'Con conexión, siempre puedes usar tu contraseña.',
+    footnote: 'Para usar la contraseña necesitas conexión.',
     notRecognized: 'No se ha desbloqueado. Reinténtalo o usa tu contraseña.',
     unlockWithPassword: 'Desbloquear con contraseña',
     unlockWith: {
