@@ -23,6 +23,12 @@ function describeIndex({ collectionGroup, fields }: Index): string {
   return `${collectionGroup} (${fieldTexts.join(', ')})`;
 }
 
+function sortDistinctIndexes(indexes: Index[]): Index[] {
+  return [...new Map(indexes.map((index) => [describeIndex(index), index]))]
+    .sort(([first], [second]) => first.localeCompare(second))
+    .map(([, index]) => index);
+}
+
 /** Firestore indexes each single field by itself, unless an override exempts the field. */
 function isServed(index: Index, { indexes, fieldOverrides }: IndexFile): boolean {
   if (index.fields.length > 1) return indexes.map(describeIndex).includes(describeIndex(index));
@@ -35,12 +41,11 @@ function isServed(index: Index, { indexes, fieldOverrides }: IndexFile): boolean
 runCommand(async () => {
   const { values } = parseArgs({ options: { write: { type: 'boolean' } } });
   const indexFile = indexFileSchema.parse(JSON.parse(readFileSync(INDEXES_PATH, 'utf8')));
-  const usedIndexes = [...new Map(readIndexUsage().map((index) => [describeIndex(index), index]))]
-    .sort(([first], [second]) => first.localeCompare(second))
-    .map(([, index]) => index);
+  const usedIndexes = sortDistinctIndexes(readIndexUsage());
 
   if (values.write) {
-    indexFile.indexes = usedIndexes.filter((index) => index.fields.length > 1);
+    const compositeIndexes = usedIndexes.filter((index) => index.fields.length > 1);
+    indexFile.indexes = sortDistinctIndexes([...indexFile.indexes, ...compositeIndexes]);
     writeFileSync(
       INDEXES_PATH,
       await format(JSON.stringify(indexFile), { parser: 'json', printWidth: 100 }),

@@ -9,12 +9,18 @@ import { es } from '@/i18n/translations/es';
 import { EMULATOR_PORTS } from '../emulators/emulatorSettings';
 import { TEST_LOGINS, type TestLoginName } from '../testLogins';
 import { findAccessibilityProblems } from './findAccessibilityProblems';
-import { createPreviewPage, signInThroughForm, type StorageState } from './previewBrowser';
+import {
+  createPreviewPage,
+  LARGE_SCREEN,
+  SMALL_SCREEN,
+  signInThroughForm,
+  type StorageState,
+} from './previewBrowser';
 import type { Scenario } from './scenario';
 
 const VARIANTS = {
-  en: { locale: 'en-GB', viewport: { width: 390, height: 844 } },
-  es: { locale: 'es-ES', viewport: { width: 360, height: 640 } },
+  en: { locale: 'en-GB', screen: LARGE_SCREEN },
+  es: { locale: 'es-ES', screen: SMALL_SCREEN },
 };
 
 /** Longer than the app's wait for a first snapshot. */

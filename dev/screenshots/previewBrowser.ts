@@ -6,6 +6,10 @@ import { TEST_PASSWORD } from '../testLogins';
 
 export type StorageState = Awaited<ReturnType<BrowserContext['storageState']>>;
 
+/** The insets stand for the status bar and the home bar. */
+export const LARGE_SCREEN = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
+export const SMALL_SCREEN = { width: 360, height: 640, insets: { top: 24, bottom: 0 } };
+
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function launchBrowser(): Promise<Browser> {
@@ -20,14 +24,15 @@ export function launchBrowser(): Promise<Browser> {
 interface PageOptions {
   previewUrl: string;
   locale?: string;
-  viewport?: { width: number; height: number };
+  screen?: typeof LARGE_SCREEN;
   storageState?: StorageState;
   settings?: Partial<PreviewSettings>;
 }
 
 /** Opens a blank page with its own storage, set up for the test emulators. */
 export async function createPreviewPage(browser: Browser, options: PageOptions): Promise<Page> {
-  const { previewUrl, locale = 'en-GB', viewport = { width: 390, height: 844 } } = options;
+  const { previewUrl, locale = 'en-GB', screen = LARGE_SCREEN } = options;
+  const { insets, ...viewport } = screen;
   const context = await browser.newContext({
     baseURL: previewUrl,
     locale,
@@ -40,7 +45,10 @@ export async function createPreviewPage(browser: Browser, options: PageOptions):
   await context.addInitScript(
     `localStorage.setItem(${JSON.stringify(PREVIEW_SETTINGS_KEY)}, ${JSON.stringify(settings)})`,
   );
-  return context.newPage();
+  const page = await context.newPage();
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  return page;
 }
 
 export async function signInThroughForm(

@@ -56,7 +56,7 @@ export async function restoreQueryClient(employeeId: string): Promise<QueryClien
   return queryClient;
 }
 
-/** Returns the most recently updated saved queries that fit within MAX_SAVED_LENGTH. */
+/** Fills MAX_SAVED_LENGTH smallest first, so a long list never displaces the Clock tab's data. */
 function collectSavedQueries(queryClient: QueryClient): SavedQuery[] {
   const savedQueries = queryClient
     .getQueryCache()
@@ -66,12 +66,13 @@ function collectSavedQueries(queryClient: QueryClient): SavedQuery[] {
       return savedQuerySchema.safeParse({ ...fields, records: state.data }).data ?? [];
     })
     .filter(({ updatedAt }) => Date.now() - updatedAt < MAX_SAVED_AGE_MS)
-    .sort((first, second) => second.updatedAt - first.updatedAt);
+    .map((savedQuery) => ({ savedQuery, length: JSON.stringify(savedQuery).length }))
+    .sort((first, second) => first.length - second.length);
 
   let totalLength = 0;
-  return savedQueries.filter(({ records }) => {
-    totalLength += JSON.stringify(records).length;
-    return totalLength <= MAX_SAVED_LENGTH;
+  return savedQueries.flatMap(({ savedQuery, length }) => {
+    totalLength += length;
+    return totalLength <= MAX_SAVED_LENGTH ? savedQuery : [];
   });
 }
 

@@ -22,13 +22,18 @@ function selectTone(fullName: string): Tone {
 
 export function Avatar({ fullName, isLarge }: { fullName: string; isLarge?: boolean }): ReactNode {
   const colors = useColors();
-  const tone = isLarge ? 'primary' : selectTone(fullName);
+  const tone = selectTone(fullName);
+  const fill = isLarge ? 'onHeader' : (`${tone}Soft` as const);
   return (
     <View
       aria-hidden
-      style={[styles.avatar, isLarge && styles.large, { backgroundColor: colors[`${tone}Soft`] }]}
+      style={[styles.avatar, isLarge && styles.large, { backgroundColor: colors[fill] }]}
     >
-      <Text variant={isLarge ? 'heading' : 'detailStrong'} color={tone} maxFontSizeMultiplier={1}>
+      <Text
+        variant={isLarge ? 'heading' : 'detailStrong'}
+        color={isLarge ? 'headerStart' : tone}
+        maxFontSizeMultiplier={1}
+      >
         {getInitials(fullName)}
       </Text>
     </View>

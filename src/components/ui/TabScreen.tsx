@@ -33,7 +33,11 @@ export function TabScreen({
   children,
 }: TabScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const lineProps = { color: 'onHeader', numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const;
+  const lineProps = {
+    color: 'onHeader',
+    numberOfLines: leading ? 3 : 1,
+    maxFontSizeMultiplier: 1.3,
+  } as const;
   return (
     <View style={styles.screen}>
       <HeaderGradient style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>

@@ -53,6 +53,12 @@ test('does not save a query that would crowd out the clock event queue', async (
   expect(await restoreCenters()).toBeUndefined();
 });
 
+test('keeps a small query when a later one is too large to save', async () => {
+  await saveQuery(CENTERS_KEY, [CENTER]);
+  await saveQuery(['saved', 'centers', 'large'], Array(20_000).fill(CENTER));
+  expect(await restoreCenters()).toEqual([CENTER]);
+});
+
 test.each([
   ['truncated', (text) => text.slice(0, 40)],
   ['of another format version', (text) => text.replace('"version":1', '"version":2')],
