@@ -10,7 +10,7 @@ textarea,
 }
 
 /* The native stack header has these margins, and its browser version has none. */
-div:has(> div > h1[role='heading']):has(> div:nth-child(3)):not(:has(input)) {
+div:has(> div > h1[aria-level='1']):has(> div:nth-child(3)) {
   padding-inline: 8px;
 }
 

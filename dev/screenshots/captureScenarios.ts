@@ -38,7 +38,7 @@ const translations = createInstance();
 void translations.init({ resources: { en: { translation: en }, es: { translation: es } } });
 
 async function waitUntilRendered(page: Page): Promise<void> {
-  await page.locator('#root [role]').first().waitFor({ state: 'attached', timeout: 60_000 });
+  await page.locator('body [role]').first().waitFor({ state: 'attached', timeout: 60_000 });
   await page.evaluate('document.fonts.ready');
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }

@@ -20,8 +20,18 @@ function readWallClock({ year, month, day, hour, minute }: DateTime): WallClock 
   };
 }
 
-export function toWallClock(at: number, timezone: string): WallClock {
-  return readWallClock(DateTime.fromMillis(at, { zone: timezone }));
+const MAX_CACHED_CONVERSION_COUNT = 2000;
+
+/** Each conversion is a call to Intl, and a schedule shows the same instants in many rows. */
+const wallClockCache = new Map<string, Readonly<WallClock>>();
+
+export function toWallClock(at: number, timezone: string): Readonly<WallClock> {
+  const key = `${timezone} ${at}`;
+  const wallClock =
+    wallClockCache.get(key) ?? readWallClock(DateTime.fromMillis(at, { zone: timezone }));
+  if (wallClockCache.size >= MAX_CACHED_CONVERSION_COUNT) wallClockCache.clear();
+  wallClockCache.set(key, wallClock);
+  return wallClock;
 }
 
 export function getLocalDate(at: number, timezone: string): string {

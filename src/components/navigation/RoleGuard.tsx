@@ -5,6 +5,9 @@ import { useSession } from '@/hooks/session/useSession';
 
 import { UnavailableScreen } from './UnavailableScreen';
 
+// One element for all renders: the screen sets its title, which renders the navigator again.
+const FORBIDDEN_SCREEN = <UnavailableScreen cause="forbidden" />;
+
 function getAllowedRoles(routeName: string): readonly Role[] {
   const segments = routeName.split('/');
   if (segments.includes('admin')) return ['hr'];
@@ -20,9 +23,5 @@ interface RoleGuardProps {
 /** Guards a route by its directory, deep links included. The server enforces the same roles. */
 export function RoleGuard({ routeName, children }: RoleGuardProps): ReactNode {
   const { role } = useSession().employee;
-  return getAllowedRoles(routeName).includes(role) ? (
-    children
-  ) : (
-    <UnavailableScreen cause="forbidden" />
-  );
+  return getAllowedRoles(routeName).includes(role) ? children : FORBIDDEN_SCREEN;
 }
