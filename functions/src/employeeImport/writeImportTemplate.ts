@@ -3,7 +3,7 @@ import {
   type ExportLanguage,
   XLSX_MIME_TYPE,
 } from '@larkshift/domain/spreadsheets/exportedFile';
-import writeExcelFile, { type Cell } from 'write-excel-file/node';
+import writeExcelFile, { type Cell } from 'write-excel-file/universal-single-thread';
 
 /** These empty rows are formatted as text, so that Excel keeps the zeros of a number like 0042. */
 const PREFORMATTED_ROW_COUNT = 1000;
@@ -71,6 +71,6 @@ export async function writeImportTemplate(language: ExportLanguage): Promise<Exp
       stickyRowsCount: 1,
     },
     { sheet: helpSheet, data: columns, columns: [{ width: 24 }, { width: 90 }] },
-  ]).toBuffer();
-  return { name: fileName, mimeType: XLSX_MIME_TYPE, base64: content.toString('base64') };
+  ]).toArrayBuffer();
+  return { name: fileName, mimeType: XLSX_MIME_TYPE, base64: Buffer.from(content).toString('base64') };
 }

@@ -1,5 +1,5 @@
 import { readSheet } from 'read-excel-file/node';
-import writeExcelFile from 'write-excel-file/node';
+import writeExcelFile from 'write-excel-file/universal-single-thread';
 
 import { readImportFile } from '../readImportFile';
 import { writeImportTemplate } from '../writeImportTemplate';
@@ -35,7 +35,7 @@ test('reads the workbook sheet that lists people, under its title', async () => 
   const content = await writeExcelFile([
     { sheet: 'Notes', data: [['Exported on Monday']] },
     { sheet: 'Staff', data: [['Staff list'], [], HEADER, PERSON, ['Leo', 'leo@example.com', 7]] },
-  ]).toBuffer();
+  ]).toArrayBuffer();
   expect(await readPeople(content)).toEqual([
     [4, 'Lucía Moreno', '0042'],
     [5, 'Leo', '7'],
@@ -44,7 +44,7 @@ test('reads the workbook sheet that lists people, under its title', async () => 
 
 test('refuses a workbook in which two sheets list people', async () => {
   const sheets = ['Staff', 'Leavers'].map((sheet) => ({ sheet, data: [HEADER, PERSON] }));
-  await expect(readPeople(await writeExcelFile(sheets).toBuffer())).rejects.toThrow(
+  await expect(readPeople(await writeExcelFile(sheets).toArrayBuffer())).rejects.toThrow(
     'import_multiple_sheets {"sheetNames":"Staff, Leavers"}',
   );
 });
