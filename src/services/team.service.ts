@@ -6,7 +6,7 @@ import type { DateRange } from '@larkshift/domain/time/calendarDates';
 import type { RecordFilter, RecordQuery } from './recordQuery';
 import { buildRequestRangeFilters } from './requests.service';
 
-export interface TeamFilter {
+interface TeamFilter {
   /** Ignored while there is a search text. */
   defaultCenterId: string | null;
   searchText: string;

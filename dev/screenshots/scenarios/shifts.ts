@@ -69,6 +69,16 @@ export const scenarios: Scenario[] = [
       pressControl(page, 'switch', translate('shiftPlanning.repeatWeekly')),
   },
   {
+    name: 'planning-assign-night',
+    login: 'hr',
+    path: '/admin/shifts/new',
+    prepare: async (page: Page, translate: Translate): Promise<void> => {
+      await pressControl(page, 'button', `${translate('shiftPlanning.end')}, 17:30`);
+      await page.getByLabel('Picker value').fill('01:00');
+      await pressControl(page, 'button', 'Confirm value');
+    },
+  },
+  {
     name: 'planning-assign-form-errors',
     login: 'hr',
     path: '/admin/shifts/new',

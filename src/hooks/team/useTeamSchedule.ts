@@ -20,7 +20,7 @@ export interface TeamMember extends ScheduleRecords {
   employee: Employee;
 }
 
-export interface CenterGroup {
+interface CenterGroup {
   /** Null for the members with no default center and no shift. */
   center: { id: string; name: string } | null;
   members: TeamMember[];

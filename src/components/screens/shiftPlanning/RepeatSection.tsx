@@ -14,7 +14,7 @@ import { SwitchRow } from './SwitchRow';
 export function RepeatSection({ form: { control } }: { form: ShiftForm }): ReactNode {
   const { t } = useTranslation();
   const [isWeekly, startDate] = useWatch({ control, name: ['isWeekly', 'date'] });
-  const weekdays = useController({ control, name: 'weekdays' });
+  const weekdays = useController({ control, name: 'weekdays', rules: { deps: 'endDate' } });
   const endDate = useController({ control, name: 'endDate' });
   const endYear = getDateYear(endDate.field.value);
 

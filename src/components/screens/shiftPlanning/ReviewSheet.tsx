@@ -24,7 +24,8 @@ interface ReviewSheetProps {
 function ClashLine({ clash: { kind, isSkipped, count, firstDates } }: { clash: Clash }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const dates = firstDates.map((date) => formatDate(date)).join(', ');
+  // A no-break space keeps each day on the line of its month.
+  const dates = firstDates.map((date) => formatDate(date).replace(' ', '\u00a0')).join(', ');
   const hiddenCount = count - firstDates.length;
   return (
     <Text variant="detail" color={isSkipped ? 'warning' : 'muted'}>

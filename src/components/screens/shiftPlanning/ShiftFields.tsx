@@ -5,6 +5,7 @@ import {
   type ShiftTimes,
   suggestBreakMinutes,
 } from '@larkshift/domain/shifts/shiftDetails';
+import type { ShiftFormValues } from '@larkshift/domain/shifts/shiftForm';
 import { addDaysToDate, countDaysBetween } from '@larkshift/domain/time/calendarDates';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -20,11 +21,13 @@ import { useCenterOptions } from '@/hooks/company/useCenterOptions';
 import type { ShiftForm } from '@/hooks/shiftPlanning/useShiftForm';
 import { formatDuration } from '@/i18n/formatters';
 
+const DEPENDENT_FIELDS: (keyof ShiftFormValues)[] = ['date', 'endTime', 'breakMinutes', 'endDate'];
+
 interface ShiftFieldsProps {
   form: ShiftForm;
   /** Null hides the date. */
   dateLabel: string | null;
-  /** Shown between the hours and the break. */
+  /** Shown before the note. */
   children?: ReactNode;
 }
 
@@ -32,9 +35,11 @@ interface ShiftFieldsProps {
 export function ShiftFields({ form, dateLabel, children }: ShiftFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control, getValues, setValue } = form;
-  const date = useController({ control, name: 'date' });
-  const start = useController({ control, name: 'startTime' });
-  const end = useController({ control, name: 'endTime' });
+  // A change of the date or a time can resolve the error that another field shows.
+  const rules = { deps: DEPENDENT_FIELDS };
+  const date = useController({ control, name: 'date', rules });
+  const start = useController({ control, name: 'startTime', rules });
+  const end = useController({ control, name: 'endTime', rules });
   const center = useController({ control, name: 'centerId' });
   const breakText = useWatch({ control, name: 'breakMinutes' });
   const centerOptions = useCenterOptions(center.field.value);
@@ -109,7 +114,6 @@ export function ShiftFields({ form, dateLabel, children }: ShiftFieldsProps): Re
           error={center.fieldState.error?.message}
         />
       </Section>
-      {children}
       <FormTextField
         control={control}
         name="breakMinutes"
@@ -118,6 +122,7 @@ export function ShiftFields({ form, dateLabel, children }: ShiftFieldsProps): Re
         inputMode="numeric"
         maxLength={4}
       />
+      {children}
       <FormTextField
         control={control}
         name="note"

@@ -3,6 +3,7 @@ import { getWeekRange } from '@larkshift/domain/time/calendarDates';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NotificationPrompt } from '@/components/screens/notifications/NotificationPrompt';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabScreen } from '@/components/ui/TabScreen';
@@ -52,7 +53,12 @@ export function OwnSchedule({ linkedDate, teamSwitch }: OwnScheduleProps): React
       {view === 'list' ? (
         <ScheduleDayList
           result={upcoming}
-          header={<Card>{viewToggle}</Card>}
+          header={
+            <>
+              <Card>{viewToggle}</Card>
+              {Boolean(upcoming.data?.length) && <NotificationPrompt topic="reminders" />}
+            </>
+          }
           empty={<NoShifts />}
           onEndReached={upcoming.loadMore}
         />
