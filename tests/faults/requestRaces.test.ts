@@ -1,9 +1,7 @@
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
+import { deleteApp } from 'firebase/app';
 
 import { cancelRequest } from '@/services/requests.service';
 
-import { EMULATOR_PORTS } from '../../dev/emulators/emulatorSettings';
 import { createTestContext } from '../../dev/fixtures/context';
 import {
   cancelTestRequest,
@@ -11,6 +9,7 @@ import {
   writeTestRequest,
 } from '../../dev/fixtures/requests';
 import { handleRequestWrite } from '../../functions/src/requests/handleRequestWrite';
+import { connectAsEmployee } from '../support/connectAsEmployee';
 import {
   createLeaveScenario,
   listNotificationTypes,
@@ -59,12 +58,7 @@ describe("an approval against the owner's cancellation", () => {
   let backend, request;
 
   beforeEach(async () => {
-    // The SDK logs each write that the security rules deny.
-    setLogLevel('silent');
-    const db = getFirestore(initializeApp({ projectId: process.env.GCLOUD_PROJECT }));
-    const mockUserToken = { sub: employee.id };
-    connectFirestoreEmulator(db, '127.0.0.1', EMULATOR_PORTS.test.firestore, { mockUserToken });
-    backend = { db };
+    backend = { db: connectAsEmployee(employee) };
     request = await submitTestRequest(employee, MARCH_VACATION);
   });
 

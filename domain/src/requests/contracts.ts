@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_FILE_SIZE_BYTES } from '../files/storedFile';
 import { dateSchema, idSchema, noteSchema, yearSchema } from '../records/fieldSchemas';
 import { violationSchema } from '../violations/violation';
-import { LEAVE_CATEGORIES, requestDraftSchema } from './employeeRequest';
+import { requestDraftSchema } from './employeeRequest';
 
 export const MAX_BULK_DECISION_COUNT = 50;
 
@@ -60,9 +60,11 @@ export const revokeLeaveContract = {
 const filedDraftSchema = z
   .strictObject({
     ...requestDraftSchema.shape,
-    category: z.enum([...LEAVE_CATEGORIES, 'correction']),
     attachmentName: z.string().max(200).nullable(),
     attachmentSizeBytes: z.number().int().min(1).max(MAX_FILE_SIZE_BYTES).nullable(),
+  })
+  .refine(({ category }) => category !== 'documentation', {
+    message: 'category "documentation" cannot be filed on behalf of an employee',
   })
   .refine(({ category, correction }) => category === 'correction' || correction === null, {
     message: 'correction must be null unless category is "correction"',

@@ -16,6 +16,8 @@ interface LeaveRecount {
   startDate: string;
   /** Omit it to count every later date. */
   endDate?: string;
+  /** Restricts the recount to these dates of the range. */
+  onlyDates?: string[];
   /** All holidays of the range, when the transaction changes them and cannot read them back. */
   holidays?: Holiday[];
 }
@@ -27,12 +29,12 @@ interface LeaveRecount {
 export async function prepareLeaveRecount(
   context: ServerContext,
   transaction: Transaction,
-  { employee, startDate, endDate = LAST_SUPPORTED_DATE, holidays }: LeaveRecount,
+  { employee, startDate, endDate = LAST_SUPPORTED_DATE, onlyDates, holidays }: LeaveRecount,
 ): Promise<() => void> {
   const range = { startDate, endDate };
   const requests = await loadActiveLeave(context, transaction, employee, range);
   const leaveDates = [...new Set(requests.flatMap(listDates))]
-    .filter((date) => isDateInRange(date, range))
+    .filter((date) => isDateInRange(date, range) && (onlyDates?.includes(date) ?? true))
     .sort();
   const closedMonths = await findClosedMonths(context, transaction, {
     companyId: employee.companyId,

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { cancelRequest } from '@/services/requests.service';
 
 import type { QueryResult } from '../queries/queryResult';
-import { useLiveRecord } from '../queries/useLiveQuery';
+import { getLiveRecordKey, useLiveRecord } from '../queries/useLiveQuery';
 import { type ServerMutation, useServerMutation } from '../queries/useServerMutation';
 
 export function useRequest(requestId: string): QueryResult<EmployeeRequest> {
@@ -16,7 +16,7 @@ export function useRequest(requestId: string): QueryResult<EmployeeRequest> {
 export function useOpenRequest(): (request: EmployeeRequest) => void {
   const queryClient = useQueryClient();
   return (request) => {
-    queryClient.setQueryData(['record', 'requests', request.id], request);
+    queryClient.setQueryData(getLiveRecordKey('requests', request.id), request);
     router.push(`/requests/${request.id}`);
   };
 }
