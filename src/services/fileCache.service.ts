@@ -95,9 +95,14 @@ export function createFileCache({
 
   return {
     listOfflineUrls: () =>
-      runSerially(async (entries) =>
-        entries.filter((entry) => entry.isKeptOffline).map((entry) => entry.fileUrl),
-      ),
+      runSerially(async (entries) => {
+        const urls: string[] = [];
+        // The system may delete cached files when the phone is short of space.
+        for (const entry of entries.filter(({ isKeptOffline }) => isKeptOffline)) {
+          if (await localFiles.findFile(getFileName(entry))) urls.push(entry.fileUrl);
+        }
+        return urls;
+      }),
 
     findFile: (url) =>
       runSerially(async (entries) => {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { PDFDocument } from 'pdf-lib';
 
 import { createCallerContext } from '../../dev/fixtures/context';
 import { createTestCompany, createTestEmployee } from '../../dev/fixtures/records';
@@ -104,6 +105,15 @@ test('explains a damaged PDF and still offers Share', async () => {
   await pressButton(/^May payslip/);
   await screen.findByText('This file can’t be shown');
   expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+});
+
+test('explains a password-protected PDF', async () => {
+  const pdf = await PDFDocument.create();
+  pdf.context.trailerInfo.Encrypt = pdf.context.register(pdf.context.obj({ Filter: 'Standard' }));
+  await uploadTestDocument(hr, employee, { base64: await pdf.saveAsBase64() });
+  await openDocumentsTab();
+  await pressButton(/^May payslip/);
+  expect(await screen.findByText('This PDF has a password')).toBeOnTheScreen();
 });
 
 test('opens an opened document offline after a restart', async () => {

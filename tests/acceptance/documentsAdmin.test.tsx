@@ -80,7 +80,8 @@ test('a renamed text file is refused, and the form keeps its input', async () =>
   await screen.findByText('notes.pdf');
   await pressButton('Send document');
   await screen.findByText(/This file isn’t a PDF, JPEG or PNG/);
-  expect(screen.getByRole('button', { name: 'Employee, Lucía Moreno' })).toBeOnTheScreen();
+  expect(screen.getByText('notes.pdf')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Employee, Lucía Moreno' })).toBeOnTheScreen();
 });
 
 test('HR narrows the list by type and by employee', async () => {

@@ -25,6 +25,10 @@ async function pickFiles(
   await (await fileChooser).setFiles(files);
 }
 
+function waitForFirstPage(page: Page): Promise<void> {
+  return page.getByText(/^(Page|Página) 1 /).waitFor();
+}
+
 function openSourceSheet(page: Page, translate: Translate): Promise<void> {
   return page.getByRole('button', { name: translate('files.attach.add') }).click();
 }
@@ -56,18 +60,28 @@ async function openPayslip(page: Page, translate: Translate): Promise<void> {
     .getByRole('button', { name: /\w payslip, / })
     .first()
     .click();
-  await page.getByText(/^(Page|Página) 1 /).waitFor();
+  await waitForFirstPage(page);
+}
+
+async function openCertificate(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Employment certificate' }).click();
+  await waitForFirstPage(page);
+}
+
+async function openAttachment(page: Page): Promise<void> {
+  await page.getByRole('button', { name: '.pdf' }).first().click();
+  await waitForFirstPage(page);
 }
 
 async function openWithdrawalSheet(page: Page, translate: Translate): Promise<void> {
-  await openPayslip(page, translate);
+  await openCertificate(page);
   await page.getByRole('button', { name: translate('documents.withdraw.action') }).click();
 }
 
 async function openUnmatchedPayslip(page: Page, translate: Translate): Promise<void> {
   await pickPayslips(page, translate);
   await page.getByText('scan_0031.pdf').click();
-  await page.getByText(/^(Page|Página) 1 /).waitFor();
+  await waitForFirstPage(page);
 }
 
 async function startSendingPayslips(page: Page, translate: Translate): Promise<void> {
@@ -93,6 +107,8 @@ export const scenarios: Scenario[] = [
   { name: 'document-viewer', ...OWN_LIST, prepare: openPayslip },
   { name: 'document-unavailable', login: 'employee', path: '/documents/a', hasQueryStates: true },
   { name: 'company-documents', ...COMPANY_LIST, hasQueryStates: true },
+  { name: 'company-document-viewer', ...COMPANY_LIST, prepare: openCertificate },
+  { name: 'attachment-viewer', login: 'employee', path: '/messages', prepare: openAttachment },
   { name: 'company-documents-empty', ...COMPANY_LIST, login: 'newCompanyHr' },
   { name: 'document-withdraw', ...COMPANY_LIST, prepare: openWithdrawalSheet },
   {

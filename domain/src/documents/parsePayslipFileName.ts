@@ -12,7 +12,7 @@ const COPY_SUFFIX_PATTERN = /\(\d\)$/;
 /** A date repeats its separator, which tells "2026-12-14" from the period in "2026-12_14". */
 const FULL_DATE_PATTERN = new RegExp(
   `(?<![a-z\\d])(?:${ANY_YEAR}([-_. ])${ANY_MONTH_NUMBER}\\1${ANY_DAY}` +
-    `|${ANY_DAY}([-_. ])${ANY_MONTH_NUMBER}\\2${ANY_YEAR})(?![a-z\\d])`,
+    `|${ANY_DAY}([-_. ])${ANY_MONTH_NUMBER}(?:\\2)${ANY_YEAR})(?![a-z\\d])`,
   'g',
 );
 

@@ -40,6 +40,12 @@ test('never serves a file that is not kept offline', async () => {
   expect(await cache.findFile('a')).toBeNull();
 });
 
+test('does not list a file that the system deleted', async () => {
+  await saveFile('a');
+  await localFiles.deleteFile('a.pdf');
+  expect(await cache.listOfflineUrls()).toEqual([]);
+});
+
 test('does not serve a truncated file', async () => {
   await saveFile('a', { sizeBytes: 6 });
   await localFiles.writeFile({ name: 'a.pdf', mimeType: 'application/pdf', base64: 'AAAA' });
