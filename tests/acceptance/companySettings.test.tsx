@@ -104,6 +104,6 @@ test('restores an archived center', async () => {
   const { id } = await createTestCenter(company, { archived: true });
   openPath('/admin/centers');
   await pressButton('Harbour Warehouse, Restore');
-  await pressButton('Restore');
+  await pressButton('Restore work center');
   await waitFor(async () => expect((await readRecord('centers', id)).archived).toBe(false));
 });

@@ -41,7 +41,7 @@ async function createCompanyAsOperator() {
 }
 
 async function addCenter() {
-  await pressButton('Add a work center');
+  await pressButton(/^Add a work center, /);
   await enterText('Name', 'Bakery');
   await enterText('Coordinates', '39.4486, -0.3262');
   await pressButton('Save');
@@ -84,7 +84,7 @@ test('a new company gets from an empty backend to its first clock-in', async () 
   await pressButton(/^Manage company/);
 
   await addCenter();
-  await pressButton('Invite employees');
+  await pressButton(/^Invite employees, /);
   const manager = { fullName: 'Marco Bianchi', email: `manager.${email}`, employeeNo: 'E-1' };
   await invitePerson(manager, async () => {
     await pressButton('Role, Employee');

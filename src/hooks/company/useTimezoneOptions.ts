@@ -5,27 +5,36 @@ import { callFunction } from '@/services/callFunction';
 
 import { mapQueryResult, type QueryResult } from '../queries/queryResult';
 import { useFetchedQuery } from '../queries/useFetchedQuery';
+import { useSession } from '../session/useSession';
 
 interface TimezoneOption {
   value: string;
   label: string;
-  description: string;
+  description?: string;
 }
 
-/** Lists the zones of the same region as currentTimezone first. */
-export function useTimezoneOptions(currentTimezone: string): QueryResult<TimezoneOption[]> {
+/** Lists the company's timezone first, then the rest of its region, then all others. */
+export function useTimezoneOptions(): QueryResult<TimezoneOption[]> {
+  const currentTimezone = useSession().company.timezone;
   const result = useFetchedQuery(['timezones'], (backend) =>
     callFunction(backend, listTimezonesContract, {}),
   );
   const regionPrefix = `${currentTimezone.split('/')[0]}/`;
   const getRank = (timezone: string): number => (timezone.startsWith(regionPrefix) ? 0 : 1);
-  return mapQueryResult(result, (zones) =>
-    zones
-      .map(({ timezone, offsetMinutes }) => ({
-        value: timezone,
-        label: formatTimezone(timezone),
-        description: formatUtcOffset(offsetMinutes),
-      }))
-      .sort((first, second) => getRank(first.value) - getRank(second.value)),
-  );
+
+  return mapQueryResult(result, (zones) => {
+    const options = zones.map(({ timezone, offsetMinutes }) => ({
+      value: timezone,
+      label: formatTimezone(timezone),
+      description: formatUtcOffset(offsetMinutes),
+    }));
+    // create-company accepts aliases, such as Asia/Kolkata, that the server's list leaves out.
+    const aliasOption = { value: currentTimezone, label: formatTimezone(currentTimezone) };
+    return [
+      options.find(({ value }) => value === currentTimezone) ?? aliasOption,
+      ...options
+        .filter(({ value }) => value !== currentTimezone)
+        .sort((first, second) => getRank(first.value) - getRank(second.value)),
+    ];
+  });
 }

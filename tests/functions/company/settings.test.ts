@@ -49,7 +49,10 @@ function changeTimezone(timezone) {
 
 test('changes one setting and logs its value before and after', async () => {
   await runCallable(updateCompany, hr, { changes: { locationPolicy: 'block' } });
-  expect(await readRecord('companies', company.id)).toEqual({ ...company, locationPolicy: 'block' });
+  expect(await readRecord('companies', company.id)).toEqual({
+    ...company,
+    locationPolicy: 'block',
+  });
   expect(await listAuditEntries()).toMatchObject([
     { before: { locationPolicy: 'off' }, after: { locationPolicy: 'block' } },
   ]);
@@ -82,7 +85,8 @@ describe('a new timezone', () => {
     const shift = await createNightShift('2027-02-10');
     const { db } = createTestContext();
     const batch = db.batch();
-    for (let index = 0; index < 2000; index += 1) batch.set(getCollection(db, 'shifts').doc(), shift);
+    for (let index = 0; index < 2000; index += 1)
+      batch.set(getCollection(db, 'shifts').doc(), shift);
     await batch.commit();
 
     await expect(changeTimezone('Asia/Tokyo')).rejects.toThrow('too_many_shifts_to_move');

@@ -23,7 +23,7 @@ export function RestoreCenterSheet({ center, onClose }: RestoreCenterSheetProps)
     <ConfirmSheet
       title={t('company.centers.restoreTitle', { name: center.name })}
       message={t('company.centers.restoreMessage')}
-      confirmLabel={t('company.centers.restore')}
+      confirmLabel={t('company.centers.restoreConfirm')}
       mutation={restoration}
       onConfirm={() => restoration.mutate({ centerId: center.id }, { onSuccess: handleSuccess })}
       onClose={onClose}

@@ -25,7 +25,7 @@ export function EmployeeSummaryCard({ employee }: { employee: Employee }): React
   return (
     <Card>
       <View style={styles.identity}>
-        <Avatar fullName={employee.fullName} isLarge />
+        <Avatar fullName={employee.fullName} />
         <View style={styles.texts}>
           <Text variant="heading" role="heading">
             {employee.fullName}
@@ -60,6 +60,6 @@ export function EmployeeSummaryCard({ employee }: { employee: Employee }): React
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
 });
