@@ -16,7 +16,8 @@ export async function findAccount(email) {
 
 /** Returns the set-password mails that the Auth emulator would have sent to `email`. */
 export async function listPasswordMails(email) {
-  const { FIREBASE_AUTH_EMULATOR_HOST: host, GCLOUD_PROJECT: projectId } = process.env;
+  const host = process.env.FIREBASE_AUTH_EMULATOR_HOST;
+  const projectId = process.env.GCLOUD_PROJECT;
   const response = await fetch(`http://${host}/emulator/v1/projects/${projectId}/oobCodes`);
   return (await response.json()).oobCodes.filter((oobCode) => oobCode.email === email);
 }
