@@ -143,6 +143,7 @@ test('stays Working and says so when the phone cannot save a clock-out', async (
 
 test('starts the timer at zero on a phone that is 20 minutes slow', async () => {
   phone.setClockOffset(-20 * MINUTE_MS);
+  phone.location.moveTo(workplace.center);
   await openClockTab('Off');
 
   await pressButton('Clock in');

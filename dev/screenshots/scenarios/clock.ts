@@ -1,7 +1,7 @@
 import { getLocalDate, toInstant } from '@larkshift/domain/time/wallClock';
 import type { Page } from 'playwright-core';
 
-import type { PreviewSettings } from '../../preview/previewSettings';
+import { PREVIEW_LOCATIONS, type PreviewSettings } from '../../preview/previewSettings';
 import { SEED_TIMEZONE } from '../../seed/companyProfile';
 import type { Scenario } from '../scenario';
 
@@ -17,13 +17,23 @@ async function updateSettings(page: Page, settings: Partial<PreviewSettings>): P
   await page.evaluate(`updatePreviewSettings(${JSON.stringify(settings)})`);
 }
 
+/** On a slow connection the tab offers its buttons before the centers and the shift arrive. */
+async function waitForSchedule(page: Page, translate: Translate): Promise<void> {
+  await page.getByText(translate('clock.center')).waitFor();
+  await page.getByText(translate('clock.progress.notLoaded')).waitFor({ state: 'hidden' });
+}
+
 function pressButton(key: string): NonNullable<Scenario['prepare']> {
-  return (page, translate) => page.getByRole('button', { name: translate(key) }).click();
+  return async (page: Page, translate: Translate): Promise<void> => {
+    await waitForSchedule(page, translate);
+    await page.getByRole('button', { name: translate(key) }).click();
+  };
 }
 
 /** Taps offline, so that the seed stays unchanged, and then sets the phone's clock to `endTime`. */
 function recordOffline(taps: TimedTap[], endTime: string) {
   return async (page: Page, translate: Translate): Promise<void> => {
+    await waitForSchedule(page, translate);
     for (const [time, action] of taps) {
       await updateSettings(page, { isOnline: false, clockOffsetMs: getOffsetToTime(time) });
       await pressButton(`clock.actions.${action}`)(page, translate);
@@ -61,14 +71,7 @@ const DAY: TimedTap[] = [...MORNING, ['12:30', 'break_end']];
 
 const CLOCK_TAB = { login: 'employee', path: '/' } as const;
 
-const LOCATIONS = [
-  'far_away',
-  'denied',
-  'approximate',
-  'services_off',
-  'timeout',
-  'checking',
-] as const;
+const LOCATIONS = PREVIEW_LOCATIONS.filter((location) => location !== 'at_workplace');
 
 export const scenarios: Scenario[] = [
   {

@@ -23,7 +23,7 @@ export interface ClockRecords extends ClockSettings {
   storedResults: ClockResult[];
 }
 
-export interface ClockDecision {
+interface ClockDecision {
   /** One for each tap, in order. */
   results: ClockResult[];
   /** The rest is what to write. `changedState` is null when no event was accepted. */

@@ -34,6 +34,7 @@ export interface ClockDay {
   events: ClockEvent[];
   shifts: Shift[];
   scheduledMinutes: number;
+  hasLoadedShifts: boolean;
   recentEvents: ClockEvent[];
   unsentEvents: ClockEvent[];
   state: ClockState | null;
@@ -79,6 +80,7 @@ export function useClockDay(): ClockDay {
     events: events.filter((event) => event.workDate === date),
     shifts: shifts.filter((shift) => shift.date === date),
     scheduledMinutes: calculateScheduledMinutes({ date, shifts, requests }),
+    hasLoadedShifts: queries.shifts.data !== undefined,
     recentEvents: events,
     unsentEvents,
     state,

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { useClockAction } from '@/hooks/clock/useClockAction';
+import { useTapRecorder } from '@/hooks/clock/useTapRecorder';
 import type { ClockDay } from '@/hooks/clock/useClockDay';
 import type { ClockSelection } from '@/hooks/clock/useClockSelection';
 import { spacing } from '@/styles/tokens';
 
 import { CenterSheet } from './CenterSheet';
-import { ClockButton } from './ClockButton';
+import { RoundActionButton } from './RoundActionButton';
 import { LocationRefusalSheet } from './LocationRefusalSheet';
 
 /** iOS cannot present the refusal sheet while the center sheet is still closing. */
@@ -34,7 +34,7 @@ interface ClockControlsProps {
 
 export function ClockControls({ day, selection }: ClockControlsProps): ReactNode {
   const { t } = useTranslation();
-  const action = useClockAction(day, selection);
+  const recorder = useTapRecorder(day, selection);
   const [isChoosingCenter, setIsChoosingCenter] = useState(false);
   const types = day.status === 'unknown' ? UNKNOWN_STATUS_TYPES : VALID_EVENT_TYPES[day.status];
   const needsCenter = selection.center === null && selection.centerOptions.length > 0;
@@ -43,31 +43,35 @@ export function ClockControls({ day, selection }: ClockControlsProps): ReactNode
     <>
       <View style={styles.buttons}>
         {types.map((type) => (
-          <ClockButton
+          <RoundActionButton
             key={type}
             type={type}
             isPrimary={type === PRIMARY_TYPES[day.status]}
-            isCheckingLocation={type === 'in' && action.isCheckingLocation}
+            isCheckingLocation={type === 'in' && recorder.isCheckingLocation}
             onPress={() =>
-              type === 'in' && needsCenter ? setIsChoosingCenter(true) : action.recordTap(type)
+              type === 'in' && needsCenter ? setIsChoosingCenter(true) : recorder.recordTap(type)
             }
           />
         ))}
       </View>
-      {action.hasSaveFailed && (
+      {recorder.hasSaveFailed && (
         <Banner tone="danger" icon="alert-circle-outline" message={t('clock.saveFailed')} />
       )}
       {isChoosingCenter && (
         <CenterSheet
           selection={selection}
           onSelect={(centerId) =>
-            setTimeout(() => action.recordTap('in', centerId), SHEET_CLOSE_DELAY_MS)
+            setTimeout(() => recorder.recordTap('in', centerId), SHEET_CLOSE_DELAY_MS)
           }
           onClose={() => setIsChoosingCenter(false)}
         />
       )}
-      {action.refusal && (
-        <LocationRefusalSheet refusal={action.refusal} action={action} selection={selection} />
+      {recorder.refusal && (
+        <LocationRefusalSheet
+          refusal={recorder.refusal}
+          recorder={recorder}
+          selection={selection}
+        />
       )}
     </>
   );

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import type { ClockAction, LocationRefusal } from '@/hooks/clock/useClockAction';
+import type { TapRecorder, LocationRefusal } from '@/hooks/clock/useTapRecorder';
 import type { ClockSelection } from '@/hooks/clock/useClockSelection';
 import { useLocationSettings } from '@/hooks/clock/useLocationSettings';
 
@@ -43,30 +43,30 @@ function RefusalExplanation({ refusal }: { refusal: LocationRefusal }): ReactNod
 
 interface LocationRefusalSheetProps {
   refusal: LocationRefusal;
-  action: ClockAction;
+  recorder: TapRecorder;
   selection: ClockSelection;
 }
 
 export function LocationRefusalSheet({
   refusal,
-  action,
+  recorder,
   selection,
 }: LocationRefusalSheetProps): ReactNode {
   const { t } = useTranslation();
   const [isChoosingCenter, setIsChoosingCenter] = useState(false);
-  const retryClockIn = (): void => action.recordTap('in');
+  const retryClockIn = (): void => recorder.recordTap('in');
   const openSettings = useLocationSettings(retryClockIn);
   const needsSettings = SETTINGS_CAUSES.includes(refusal.cause);
   const offersCenters = refusal.cause === 'outside' && selection.centerOptions.length > 1;
 
   return (
-    <Sheet onClose={action.dismissRefusal}>
+    <Sheet onClose={recorder.dismissRefusal}>
       <RefusalExplanation refusal={refusal} />
       {needsSettings && <Button label={t('clock.location.openSettings')} onPress={openSettings} />}
       <Button
         label={t('common.retry')}
         variant={needsSettings ? 'tinted' : 'filled'}
-        isLoading={action.isCheckingLocation}
+        isLoading={recorder.isCheckingLocation}
         onPress={retryClockIn}
       />
       {offersCenters && (
@@ -79,7 +79,7 @@ export function LocationRefusalSheet({
       {isChoosingCenter && (
         <CenterSheet
           selection={selection}
-          onSelect={(centerId) => action.recordTap('in', centerId)}
+          onSelect={(centerId) => recorder.recordTap('in', centerId)}
           onClose={() => setIsChoosingCenter(false)}
         />
       )}

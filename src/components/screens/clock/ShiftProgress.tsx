@@ -30,6 +30,12 @@ function describeProgress(t: TFunction, day: ClockDay, remainingMinutes: number)
     : t('clock.progress.overtime', { minutes: -remainingMinutes });
 }
 
+function describeUnscheduledDay(t: TFunction, { hasLoadedShifts, shifts }: ClockDay): string {
+  if (!hasLoadedShifts) return t('clock.progress.notLoaded');
+  const isOnLeave = shifts.some((shift) => shift.theoreticalMinutes > 0);
+  return t(isOnLeave ? 'clock.progress.onLeave' : 'clock.progress.noShift');
+}
+
 export function ShiftProgress({ day }: { day: ClockDay }): ReactNode {
   const { t } = useTranslation();
   const { formatTimeRange } = useFormatters();
@@ -37,11 +43,10 @@ export function ShiftProgress({ day }: { day: ClockDay }): ReactNode {
   const { shifts, scheduledMinutes } = day;
 
   if (scheduledMinutes === 0) {
-    const isOnLeave = shifts.some((shift) => shift.theoreticalMinutes > 0);
     return (
       <View style={styles.container}>
         <Text variant="detailStrong" color="muted" align="center">
-          {t(isOnLeave ? 'clock.progress.onLeave' : 'clock.progress.noShift')}
+          {describeUnscheduledDay(t, day)}
         </Text>
       </View>
     );

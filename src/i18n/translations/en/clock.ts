@@ -5,6 +5,7 @@ export const clock = {
   timerLabel: '{{minutes, duration}} worked today',
   progress: {
     noShift: 'No shift today',
+    notLoaded: 'Your shifts haven’t loaded',
     onLeave: 'You are on leave today',
     startsIn: 'Starts in {{minutes, duration}}',
     remaining: '{{minutes, duration}} left',

@@ -12,6 +12,7 @@ export const clock: typeof en.clock = {
   timerLabel: 'Hoy has trabajado {{minutes, duration}}',
   progress: {
     noShift: 'Hoy no tienes turno',
+    notLoaded: 'No se han cargado tus turnos',
     onLeave: 'Hoy tienes permiso',
     startsIn: 'Empieza en {{minutes, duration}}',
     remaining: 'Quedan {{minutes, duration}}',

@@ -20,19 +20,19 @@ const BUTTON_TONES: Record<ClockEventType, Tone> = {
   out: 'danger',
 };
 
-interface ClockButtonProps {
+interface RoundActionButtonProps {
   type: ClockEventType;
   isPrimary: boolean;
   isCheckingLocation: boolean;
   onPress: () => void;
 }
 
-export function ClockButton({
+export function RoundActionButton({
   type,
   isPrimary,
   isCheckingLocation,
   onPress,
-}: ClockButtonProps): ReactNode {
+}: RoundActionButtonProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const tone = BUTTON_TONES[type];

@@ -24,7 +24,7 @@ const DOUBLE_TAP_WINDOW_MS = 3 * SECOND_MS;
 export type LocationRefusal =
   { cause: 'outside'; distanceM: number; center: Center } | { cause: LocationFailure | 'mocked' };
 
-export interface ClockAction {
+export interface TapRecorder {
   recordTap: (type: ClockEventType, centerId?: string) => void;
   isCheckingLocation: boolean;
   hasSaveFailed: boolean;
@@ -54,10 +54,10 @@ function announceRecordedTap({ tap, location, flags }: QueuedTap): void {
   AccessibilityInfo.announceForAccessibility(texts.filter(Boolean).join('. '));
 }
 
-export function useClockAction(
+export function useTapRecorder(
   { settings, state }: ClockDay,
   selection: ClockSelection,
-): ClockAction {
+): TapRecorder {
   const { location, connectivity, getDeviceTime } = useDependencies();
   const { serverOffsetMs } = useSession();
   const enqueueTap = useClockQueue((queue) => queue.enqueueTap);
