@@ -23,11 +23,11 @@ interface OwnScheduleProps {
   teamSwitch: ReactNode;
 }
 
-function useWeekSummary(): string {
+function useWeekSummary(): string | undefined {
   const { t } = useTranslation();
   const week = getWeekRange(useToday(), useFormatters().firstWeekday);
   const days = useRangeSchedule(useSession().employee, week).data;
-  if (!days) return ' ';
+  if (!days) return undefined;
   const minutes = sumScheduledMinutes(days);
   return minutes > 0 ? t('shifts.hoursThisWeek', { minutes }) : t('shifts.noneThisWeek');
 }

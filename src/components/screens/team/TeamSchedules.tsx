@@ -59,7 +59,7 @@ export function TeamSchedules({ teamSwitch }: { teamSwitch: ReactNode }): ReactN
   return (
     <TabScreen
       title={t('common.tabs.shifts')}
-      eyebrow={members.length > 0 ? summary : ' '}
+      eyebrow={members.length > 0 ? summary : undefined}
       actions={teamSwitch}
     >
       <TeamScheduleList
