@@ -25,7 +25,8 @@ beforeEach(async () => {
 
 describe('an approval against a queued clock-out', () => {
   let request;
-  const sendClockOut = () => sendClockEvents(employee, [{ type: 'out', at: getInstant('17:00') }], NOW);
+  const sendClockOut = () =>
+    sendClockEvents(employee, [{ type: 'out', at: getInstant('17:00') }], NOW);
   const approveCorrection = () => approveRequest(manager, request, NOW);
 
   beforeEach(async () => {

@@ -61,6 +61,12 @@ export const scenarios: Scenario[] = [
         .evaluate((heading) => heading.scrollIntoView());
     },
   },
+  {
+    name: 'history-day-not-accepted',
+    login: 'longName',
+    path: '/history',
+    prepare: (page, translate) => openFlaggedDay(page, translate, 'rejected_events'),
+  },
   { name: 'correction', login: 'nightWorker', path: '/history', prepare: openCorrection },
   {
     name: 'correction-form-errors',

@@ -23,7 +23,7 @@ const ARBITRARY_DATE = '2000-01-01';
 
 /** `storedAt` keeps the seconds of an unedited time, and its occurrence in a repeated hour. */
 const timeFieldSchema = z.object({ time: timeOfDaySchema, storedAt: instantSchema.nullable() });
-export type TimeField = z.infer<typeof timeFieldSchema>;
+type TimeField = z.infer<typeof timeFieldSchema>;
 
 /** A correction as the form edits it. A time before the start's is on the day after the start. */
 export const correctionTimesSchema = z.object({

@@ -40,7 +40,12 @@ export async function prepareHolidayRecount(
     async (employeeId) => {
       const employee = await loadCompanyRecord(context, 'employees', employeeId, transaction);
       if (centerId !== null && employee.defaultCenterId !== centerId) return null;
-      return prepareLeaveRecount(context, transaction, { employee, ...range, onlyDates: changedDates, holidays });
+      return prepareLeaveRecount(context, transaction, {
+        employee,
+        ...range,
+        onlyDates: changedDates,
+        holidays,
+      });
     },
     { concurrency: RECOUNT_CONCURRENCY },
   );

@@ -17,7 +17,9 @@ function listSuggestedIntervals(events, shifts = []) {
   const correction = suggestCorrection({
     date: DATE,
     timezone: TIMEZONE,
-    events: events.map((event) => event.split(' ')).map(([type, time]) => ({ type, at: getInstant(time) })),
+    events: events
+      .map((event) => event.split(' '))
+      .map(([type, time]) => ({ type, at: getInstant(time) })),
     shifts: shifts.map(([start, end, theoreticalMinutes]) => ({
       start: getInstant(start),
       end: getInstant(end),
