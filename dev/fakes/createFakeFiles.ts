@@ -20,7 +20,7 @@ export interface FakeFilePicker extends FilePicker {
 }
 
 /** A fake file keeps its content in a data URI. */
-export function createFakeFile({ name, mimeType, base64 }: FileContent): LocalFile {
+function createFakeFile({ name, mimeType, base64 }: FileContent): LocalFile {
   return {
     name,
     mimeType,

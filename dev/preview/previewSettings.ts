@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const PREVIEW_SETTINGS_KEY = 'preview.settings';
 
-export const PREVIEW_LOCATIONS = [
+const PREVIEW_LOCATIONS = [
   'at_workplace',
   'far_away',
   'denied',

@@ -10,6 +10,7 @@ import { EMULATOR_PORTS } from '../emulators/emulatorSettings';
 import { TEST_LOGINS, type TestLoginName } from '../testLogins';
 import { findAccessibilityProblems } from './findAccessibilityProblems';
 import {
+  closePreviewPage,
   createPreviewPage,
   LARGE_SCREEN,
   SMALL_SCREEN,
@@ -64,7 +65,7 @@ async function createSignedInState(browser: Browser, previewUrl: string, login: 
   const page = await createPreviewPage(browser, { previewUrl });
   await signInThroughForm(page, TEST_LOGINS[login]);
   const storageState = await page.context().storageState();
-  await page.context().close();
+  await closePreviewPage(page);
   for (const origin of storageState.origins) {
     origin.localStorage = origin.localStorage.filter(({ name }) => !name.endsWith('.queries'));
   }
@@ -103,7 +104,7 @@ export async function captureScenarios(
       problems.push(`${name} (${language}): ${String(error)}`);
       await page.screenshot({ path: path.join(outputDirectory, `${name}-failed.png`) });
     }
-    await page.context().close();
+    await closePreviewPage(page);
   }
 
   for (const scenario of scenarios) {

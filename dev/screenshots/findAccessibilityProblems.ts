@@ -15,6 +15,8 @@ export function findAccessibilityProblems(page: Page): Promise<string[]> {
         const { width, height } = element.getBoundingClientRect();
         // A modal's focus trap consists of focusable elements without a size.
         if (width * height === 0 || element.getAttribute('role') === 'dialog') return [];
+        // On a phone the back button belongs to the native stack header.
+        if (/^(Go |.*, )back$/.test(label ?? '')) return [];
         if (element.matches('div:not([role])')) return [`control "${name}" has no role`];
         if (!label) return [`control "${name}" has no label`];
         const isTooSmall = Math.round(Math.min(width, height)) < minSize;

@@ -24,6 +24,7 @@ export function launchBrowser(): Promise<Browser> {
 interface PageOptions {
   previewUrl: string;
   locale?: string;
+  deviceScaleFactor?: number;
   screen?: typeof LARGE_SCREEN;
   storageState?: StorageState;
   settings?: Partial<PreviewSettings>;
@@ -38,7 +39,7 @@ export async function createPreviewPage(browser: Browser, options: PageOptions):
     locale,
     viewport,
     storageState: options.storageState,
-    deviceScaleFactor: 2,
+    deviceScaleFactor: options.deviceScaleFactor ?? 2,
     reducedMotion: 'reduce',
   });
   const settings = JSON.stringify({ emulators: 'test', showsControls: false, ...options.settings });
@@ -61,4 +62,11 @@ export async function signInThroughForm(
   await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
   await page.getByRole('button', { name: 'Sign in' }).click();
   await page.getByRole('tab', { name: 'Profile' }).waitFor();
+}
+
+/** Ends the page's listeners first. The emulator keeps serving those of a page that just vanishes. */
+export async function closePreviewPage(page: Page): Promise<void> {
+  await page.evaluate(() => globalThis.updatePreviewSettings?.({ isOnline: false }));
+  await page.waitForTimeout(300);
+  await page.context().close();
 }

@@ -1,4 +1,5 @@
 import { type EmulatorPorts, getEmulatorEnvironment } from '../emulators/emulatorSettings';
+import { setTriggersEnabled } from '../emulators/setTriggersEnabled';
 import { seedClockHistory } from './seedClockHistory';
 import { seedCompany } from './seedCompany';
 import { seedCorrections } from './seedCorrections';
@@ -19,14 +20,6 @@ const SEED_STEPS = [
   seedMessages,
   seedTimesheets,
 ];
-
-async function setTriggersEnabled(ports: EmulatorPorts, isEnabled: boolean): Promise<void> {
-  const action = isEnabled ? 'enableBackgroundTriggers' : 'disableBackgroundTriggers';
-  const response = await fetch(`http://127.0.0.1:${ports.hub}/functions/${action}`, {
-    method: 'PUT',
-  });
-  if (!response.ok) throw new Error(`${action} failed with HTTP status ${response.status}`);
-}
 
 /** Fills empty emulators. The steps call the trigger handlers themselves, with a past `now`. */
 export async function seedEmulators(ports: EmulatorPorts): Promise<void> {

@@ -20,7 +20,7 @@ export const EMPLOYEES = {
   otherCompanyHr: { ...ACTIVE_MEMBER, role: 'hr', companyId: 'other' },
 };
 
-export const CALLERS = [...Object.keys(EMPLOYEES), 'noEmployeeRecord', 'signedOut'];
+const CALLERS = [...Object.keys(EMPLOYEES), 'noEmployeeRecord', 'signedOut'];
 
 /** Loads the real rules into a project of its own, so that test files can run in parallel. */
 export async function createRulesEnvironment(projectId) {
