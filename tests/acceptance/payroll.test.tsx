@@ -68,7 +68,9 @@ describe('Timesheets', () => {
     await openTimesheets(company, hr);
     await pressButton('Close month');
     await pressButton('Close and save totals');
-    expect(await screen.findByText('This month is closed. Its totals are final.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('This month is closed. Its totals are final.'),
+    ).toBeOnTheScreen();
   });
 
   test('reopens a month only with a reason', async () => {
@@ -93,7 +95,9 @@ describe('Timesheets', () => {
     expect(screen.queryByRole('button', { name: /^(Export|Reopen)$/ })).toBeNull();
 
     await pressButton(/^Lucía Moreno, 8 h worked/);
-    expect(await screen.findByRole('button', { name: 'Share monthly statement' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Share monthly statement' }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -103,7 +107,7 @@ describe('HR home', () => {
     await signInAs(company, await createTestEmployee(company, { role: 'hr' }));
     openPath('/admin');
     await screen.findByText('1 of 5 done');
-    await pressButton('Add a work center');
+    await pressButton('Add a work center, Where people clock in');
     expect(await screen.findByRole('button', { name: /Use my location/ })).toBeOnTheScreen();
   });
 
@@ -155,6 +159,8 @@ describe('employee import', () => {
     await pressButton('Send remaining invitations');
     await screen.findByText('2 invitations sent.');
     expect(await Promise.all(emails.map(countMails))).toEqual([1, 1, 1]);
-    expect(await findRecords('employees', { companyId: company.id, hasUnsentInvite: true })).toEqual([]);
+    expect(
+      await findRecords('employees', { companyId: company.id, hasUnsentInvite: true }),
+    ).toEqual([]);
   });
 });

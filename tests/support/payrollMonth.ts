@@ -27,7 +27,9 @@ export const MONTH_END_RUN_AT = toMadridInstant('2026-11-03', '10:00');
 
 /** A time before that of the first event is on the next date. */
 function toSessionInstants(date, times) {
-  return times.map((time) => toMadridInstant(time < times[0] ? addDaysToDate(date, 1) : date, time));
+  return times.map((time) =>
+    toMadridInstant(time < times[0] ? addDaysToDate(date, 1) : date, time),
+  );
 }
 
 /** `times` is [in], [in, out] or [in, break start, break end, out]. */
@@ -43,7 +45,12 @@ export function recordSession(employee, date, times, fields = {}) {
 export function buildCorrectionDraft(date, times) {
   const [start, end] = toSessionInstants(date, times);
   const correction = { start, end, breaks: [] };
-  return { category: 'correction', startDate: date, note: 'Forgot to clock out', correction } as const;
+  return {
+    category: 'correction',
+    startDate: date,
+    note: 'Forgot to clock out',
+    correction,
+  } as const;
 }
 
 export async function createPayrollCompany() {

@@ -1,5 +1,3 @@
-import type { Page } from 'playwright-core';
-
 import type { Scenario } from '../scenario';
 
 type Prepare = NonNullable<Scenario['prepare']>;
@@ -7,15 +5,15 @@ type Prepare = NonNullable<Scenario['prepare']>;
 const HEADER = 'Full name;E-mail;Employee ID;Position;Work center;Manager;Vacation days';
 
 const VALID_ROWS = [
-  'Irene Campos;irene.campos@example.com;E-0150;Shift lead;Harbour Warehouse;E-0001;23',
-  'Yusuf Demir;yusuf.demir@example.com;E-0151;Picker;Harbour Warehouse;E-0150;22,5',
-  'Ana Belén Quintanilla de los Santos;anabelen.quintanilla@example.com;E-0152;Cashier;;E-0014;',
+  'Irene Campos;irene.campos@example.com;E-0210;Shift lead;Harbour Warehouse;E-0001;23',
+  'Yusuf Demir;yusuf.demir@example.com;E-0211;Picker;Harbour Warehouse;E-0210;22,5',
+  'Ana Belén Quintanilla de los Santos;anabelen.quintanilla@example.com;E-0212;Cashier;;E-0014;',
   'Lucía Moreno;lucia@example.com;E-0142;Warehouse operator;Harbour Warehouse;E-0009;22',
 ];
 
 const INVALID_ROWS = [
-  'Irene Campos;irene.campos@example;E-0150;Shift lead;North Depot;E-0001;23',
-  'Yusuf Demir;yusuf.demir@example.com;E-0150;Picker;Harbour Warehouse;E-0999;many',
+  'Irene Campos;irene.campos@example;E-0210;Shift lead;North Depot;E-0001;23',
+  'Yusuf Demir;yusuf.demir@example.com;E-0210;Picker;Harbour Warehouse;E-0999;many',
 ];
 
 function pressButtons(...keys: string[]): Prepare {
@@ -39,8 +37,8 @@ function chooseFile(rows: string[], encoding: 'utf8' | 'latin1' = 'utf8'): Prepa
   };
 }
 
-function searchFor(text: string): Prepare {
-  return async (page: Page, translate) => {
+function enterSearchText(text: string): Prepare {
+  return async (page, translate) => {
     await pressButtons('common.search')(page, translate);
     await page.getByRole('searchbox').fill(text);
     await page.getByText(translate('common.noResults.title')).waitFor();
@@ -57,7 +55,7 @@ export const scenarios: Scenario[] = [
   { name: 'timesheets-manager', ...timesheets, login: 'manager' },
   { name: 'timesheets-this-month', ...timesheets, prepare: pressButtons('common.nextMonth') },
   { name: 'timesheets-closed', ...timesheets, prepare: pressButtons('common.previousMonth') },
-  { name: 'timesheets-no-results', ...timesheets, prepare: searchFor('zzz') },
+  { name: 'timesheets-no-results', ...timesheets, prepare: enterSearchText('zzz') },
   { name: 'timesheets-empty', login: 'newCompanyHr', path: '/team/timesheets?month=2020-01' },
   { name: 'timesheets-export', ...timesheets, prepare: pressButtons('timesheets.export.action') },
   {

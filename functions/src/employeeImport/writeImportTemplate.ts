@@ -72,5 +72,9 @@ export async function writeImportTemplate(language: ExportLanguage): Promise<Exp
     },
     { sheet: helpSheet, data: columns, columns: [{ width: 24 }, { width: 90 }] },
   ]).toArrayBuffer();
-  return { name: fileName, mimeType: XLSX_MIME_TYPE, base64: Buffer.from(content).toString('base64') };
+  return {
+    name: fileName,
+    mimeType: XLSX_MIME_TYPE,
+    base64: Buffer.from(content).toString('base64'),
+  };
 }

@@ -1,4 +1,8 @@
-import writeExcelFile, { type Cell, type FileContent, type Sheet } from 'write-excel-file/universal-single-thread';
+import writeExcelFile, {
+  type Cell,
+  type FileContent,
+  type Sheet,
+} from 'write-excel-file/universal-single-thread';
 
 import type { PayrollColumnKey, PayrollLabels } from './payrollLabels';
 import { LIST_SEPARATOR, type PayrollTable, type PayrollValue } from './payrollTables';

@@ -55,7 +55,9 @@ export async function loadScheduledShifts(
   range: DateRange,
 ): Promise<z.infer<typeof scheduledShiftSchema>[]> {
   const fieldNames = Object.keys(scheduledShiftSchema.shape);
-  const query = buildDateRangeQuery(db, 'shifts', range).withConverter(null).select(...fieldNames);
+  const query = buildDateRangeQuery(db, 'shifts', range)
+    .withConverter(null)
+    .select(...fieldNames);
   const storedShifts = await loadScopedRecords(query, scope);
   return storedShifts.map((fields) => scheduledShiftSchema.parse(fromStoredFields(fields)));
 }

@@ -80,7 +80,10 @@ test('reports an address that belongs to another company', async () => {
 
 test.each([
   ['center', async (other) => ({ defaultCenterId: (await createTestCenter(other)).id })],
-  ['manager', async (other) => ({ managerEmail: (await createTestEmployee(other, { role: 'hr' })).email })],
+  [
+    'manager',
+    async (other) => ({ managerEmail: (await createTestEmployee(other, { role: 'hr' })).email }),
+  ],
 ])("creates none of a batch that names another company's %s", async (_name, buildFields) => {
   const [leo, ana] = (await previewFile()).batches.flat();
   const foreignFields = await buildFields(await createTestCompany());

@@ -37,9 +37,18 @@ test("refuses a month that has not ended in the company's timezone", async () =>
 
 test.each([
   ['an expired session', () => recordSession(payroll.employee, '2026-10-20', ['09:00'])],
-  ['a pending correction', () => submitRequest(buildCorrectionDraft('2026-10-20', ['09:00', '17:00']))],
-  ['leave that starts in it', () => submitRequest({ startDate: '2026-10-30', endDate: '2026-11-03' })],
-  ['leave that ends in it', () => submitRequest({ startDate: '2026-09-29', endDate: '2026-10-01' })],
+  [
+    'a pending correction',
+    () => submitRequest(buildCorrectionDraft('2026-10-20', ['09:00', '17:00'])),
+  ],
+  [
+    'leave that starts in it',
+    () => submitRequest({ startDate: '2026-10-30', endDate: '2026-11-03' }),
+  ],
+  [
+    'leave that ends in it',
+    () => submitRequest({ startDate: '2026-09-29', endDate: '2026-10-01' }),
+  ],
 ])('refuses a month with %s, and writes nothing', async (_description, addBlocker) => {
   await addBlocker();
   await expect(closeMonth()).rejects.toThrow('month_has_blockers');
@@ -53,7 +62,10 @@ test("refuses while the last night's session is still open", async () => {
 });
 
 test.each([
-  ['a pending documentation request', { category: 'documentation', startDate: '2026-10-20', note: 'Certificate' }],
+  [
+    'a pending documentation request',
+    { category: 'documentation', startDate: '2026-10-20', note: 'Certificate' },
+  ],
   ['pending leave in the next month', { startDate: '2026-11-02' }],
 ])('closes a month despite %s', async (_description, draft) => {
   const request = await submitRequest(draft);

@@ -44,7 +44,11 @@ test('pages through people with equal names without skipping or repeating one', 
 test('skips a whole page of people who left before the month', async () => {
   const deactivatedAt = toMadridInstant('2026-09-30', '23:00');
   await addEmployees(20, { fullName: 'Ana Gil', active: false, deactivatedAt });
-  expect(await listNames(payroll.hrContext)).toEqual(['Elena Ruiz', 'Lucía Moreno', 'Marco Bianchi']);
+  expect(await listNames(payroll.hrContext)).toEqual([
+    'Elena Ruiz',
+    'Lucía Moreno',
+    'Marco Bianchi',
+  ]);
 });
 
 test('counts neither an earlier leaver nor a later hire', async () => {

@@ -7,8 +7,20 @@ const LEO = { Name: 'Leo Paz', Email: 'leo@example.com', 'Employee ID': '0043' }
 
 const existingPeople = [
   { fullName: 'Eva Sol', email: 'eva@example.com', employeeNo: 'E-1', role: 'hr', active: true },
-  { fullName: 'Max Rey', email: 'max@example.com', employeeNo: 'E-2', role: 'employee', active: true },
-  { fullName: 'Eva Sol', email: 'sol@example.com', employeeNo: 'E-3', role: 'manager', active: false },
+  {
+    fullName: 'Max Rey',
+    email: 'max@example.com',
+    employeeNo: 'E-2',
+    role: 'employee',
+    active: true,
+  },
+  {
+    fullName: 'Eva Sol',
+    email: 'sol@example.com',
+    employeeNo: 'E-3',
+    role: 'manager',
+    active: false,
+  },
 ];
 const centers = [
   { id: 'north', name: 'Almacén Norte', archived: false },

@@ -10,7 +10,11 @@ const CSV = `${HEADER}\n${PERSON}\n`;
 
 async function readPeople(content) {
   const { rows } = await readImportFile(Buffer.from(content));
-  return rows.map(({ rowNumber, getText }) => [rowNumber, getText('firstName'), getText('employeeNo')]);
+  return rows.map(({ rowNumber, getText }) => [
+    rowNumber,
+    getText('firstName'),
+    getText('employeeNo'),
+  ]);
 }
 
 function buildCsv(rowCount) {
@@ -67,7 +71,8 @@ test('accepts 5,000 rows', async () => {
 });
 
 describe.each(['en', 'es'] as const)('the %s template', (language) => {
-  const getContent = async () => Buffer.from((await writeImportTemplate(language)).base64, 'base64');
+  const getContent = async () =>
+    Buffer.from((await writeImportTemplate(language)).base64, 'base64');
 
   test('holds nobody to import', async () => {
     await expect(readImportFile(await getContent())).rejects.toThrow('import_no_rows');

@@ -24,7 +24,8 @@ export const employeeImport = {
     existingCount_one: '1 person is already in Larkshift and stays unchanged.',
     existingCount_other: '{{count, number}} people are already in Larkshift and stay unchanged.',
     defaultAllowance_one: '1 person has no vacation days in the file and gets {{days}}.',
-    defaultAllowance_other: '{{count, number}} people have no vacation days in the file and get {{days}}.',
+    defaultAllowance_other:
+      '{{count, number}} people have no vacation days in the file and get {{days}}.',
     allowance: '{{days, number}} vacation days',
     ignoredColumns: 'Columns not imported: {{columnNames}}',
     problems: 'Problems',

@@ -27,7 +27,8 @@ export const employeeImport: typeof en.employeeImport = {
     existingCount_one: '1 persona ya está en Larkshift y no se modifica.',
     existingCount_other: '{{count, number}} personas ya están en Larkshift y no se modifican.',
     defaultAllowance_one: '1 persona no tiene días de vacaciones en el archivo y tendrá {{days}}.',
-    defaultAllowance_other: '{{count, number}} personas no tienen días de vacaciones en el archivo y tendrán {{days}}.',
+    defaultAllowance_other:
+      '{{count, number}} personas no tienen días de vacaciones en el archivo y tendrán {{days}}.',
     allowance: '{{days, number}} días de vacaciones',
     ignoredColumns: 'Columnas que no se importan: {{columnNames}}',
     problems: 'Problemas',
