@@ -29,10 +29,10 @@ export const employees: typeof en.employees = {
     },
   },
   invite: 'Invitar a alguien',
-  import: 'Importar de una hoja de cálculo',
+  import: 'Importar de Excel o CSV',
   shareCode: {
-    title: 'Compartir el código de empresa',
-    subtitle: '{{code}}, con los pasos para entrar',
+    title: 'Compartir el código',
+    subtitle: '{{code}}, con instrucciones',
     text: '{{company}} usa Larkshift para fichajes, turnos, vacaciones y nóminas.\n\n1. Abre el correo que te hemos enviado y elige una contraseña. Si no te ha llegado, pide otro enlace en la pantalla de inicio de sesión.\n2. Abre la aplicación Larkshift.\n3. Inicia sesión con el código de empresa {{code}}, tu correo de trabajo y tu contraseña.',
   },
   picker: {
