@@ -1,7 +1,7 @@
 import { getLocalDate, toInstant } from '@larkshift/domain/time/wallClock';
 import type { Page } from 'playwright-core';
 
-import { PREVIEW_LOCATIONS, type PreviewSettings } from '../../preview/previewSettings';
+import { type PreviewSettings, previewSettingsSchema } from '../../preview/previewSettings';
 import { SEED_TIMEZONE } from '../../seed/companyProfile';
 import type { Scenario } from '../scenario';
 
@@ -71,7 +71,7 @@ const DAY: TimedTap[] = [...MORNING, ['12:30', 'break_end']];
 
 const CLOCK_TAB = { login: 'employee', path: '/' } as const;
 
-const LOCATIONS = PREVIEW_LOCATIONS.filter((location) => location !== 'at_workplace');
+const LOCATIONS = previewSettingsSchema.shape.location.unwrap().exclude(['at_workplace']).options;
 
 export const scenarios: Scenario[] = [
   {
