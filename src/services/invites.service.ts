@@ -9,7 +9,7 @@ import type { Backend } from '@/ports/backend';
 import { sendPasswordReset } from './auth.service';
 import { callFunction } from './callFunction';
 
-export interface MailOutcome {
+interface MailOutcome {
   isMailSent: boolean;
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { companyRecordSchema, nameSchema } from '../records/fieldSchemas';
 
-export const MIN_RADIUS_M = 50;
+const MIN_RADIUS_M = 50;
 export const MAX_RADIUS_M = 2000;
 
 export const coordinatesSchema = z.object({

@@ -6,7 +6,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
 import { loadCompanyRecord } from '../core/loadRecords';
 
-export interface Assignments {
+interface Assignments {
   manager: Employee | null;
   center: Center | null;
 }
