@@ -15,6 +15,7 @@ const PREVIEW_LOCATIONS = [
 export const previewSettingsSchema = z.object({
   emulators: z.enum(['development', 'test']).default('development'),
   showsControls: z.boolean().default(true),
+  isAppMounted: z.boolean().default(true),
   isOnline: z.boolean().default(true),
   location: z.enum(PREVIEW_LOCATIONS).default('at_workplace'),
   biometrics: z.enum(['none', 'recognized', 'not_recognized']).default('none'),

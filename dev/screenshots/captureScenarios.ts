@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { createInstance } from 'i18next';
+import pMap from 'p-map';
 import type { Browser, Page } from 'playwright-core';
 
 import { en } from '@/i18n/translations/en';
@@ -27,6 +28,7 @@ const VARIANTS = {
 /** Longer than the app's wait for a first snapshot. */
 const QUERY_TIMEOUT_MS = 16_000;
 const SETTLE_DELAY_MS = 600;
+const CONCURRENCY = 4;
 
 export interface CaptureOptions {
   previewUrl: string;
@@ -80,15 +82,15 @@ export async function captureScenarios(
 ): Promise<string[]> {
   const problems: string[] = [];
   const storageStates = new Map<TestLoginName | null, StorageState>();
+  for (const login of new Set(scenarios.map((scenario) => scenario.login))) {
+    if (login) storageStates.set(login, await createSignedInState(browser, previewUrl, login));
+  }
 
   async function runOnPage(
     { name, login, settings }: Scenario,
     language: keyof typeof VARIANTS,
     runSteps: (page: Page) => Promise<void>,
   ): Promise<void> {
-    if (login && !storageStates.has(login)) {
-      storageStates.set(login, await createSignedInState(browser, previewUrl, login));
-    }
     const storageState = storageStates.get(login);
     const page = await createPreviewPage(browser, {
       previewUrl,
@@ -107,7 +109,7 @@ export async function captureScenarios(
     await closePreviewPage(page);
   }
 
-  for (const scenario of scenarios) {
+  async function captureScenario(scenario: Scenario): Promise<void> {
     const filePrefix = path.join(outputDirectory, scenario.name);
     console.log(scenario.name);
 
@@ -123,11 +125,14 @@ export async function captureScenarios(
         }
         if (language === 'en') await captureColorSchemes(page, filePrefix);
         else await page.screenshot({ path: `${filePrefix}-es.png` });
+        if (await page.getByText(en.common.errors.loadTitle).isVisible()) {
+          problems.push(`${scenario.name}: shows the error state`);
+        }
         const controlProblems = await findAccessibilityProblems(page);
         problems.push(...controlProblems.map((problem) => `${scenario.name}: ${problem}`));
       });
     }
-    if (isQuick || !scenario.hasQueryStates) continue;
+    if (isQuick || !scenario.hasQueryStates) return;
 
     await runOnPage(scenario, 'en', async (page) => {
       const dataPorts = [EMULATOR_PORTS.test.firestore, EMULATOR_PORTS.test.functions];
@@ -150,5 +155,7 @@ export async function captureScenarios(
       await captureColorSchemes(page, `${filePrefix}-offline`);
     });
   }
+
+  await pMap(scenarios, captureScenario, { concurrency: CONCURRENCY });
   return [...new Set(problems)];
 }

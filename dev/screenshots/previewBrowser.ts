@@ -10,6 +10,8 @@ export type StorageState = Awaited<ReturnType<BrowserContext['storageState']>>;
 export const LARGE_SCREEN = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 export const SMALL_SCREEN = { width: 360, height: 640, insets: { top: 24, bottom: 0 } };
 
+const LISTENER_REMOVAL_MS = 400;
+
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function launchBrowser(): Promise<Browser> {
@@ -64,9 +66,16 @@ export async function signInThroughForm(
   await page.getByRole('tab', { name: 'Profile' }).waitFor();
 }
 
-/** Ends the page's listeners first. The emulator keeps serving those of a page that just vanishes. */
+/**
+ * Call before leaving a page. The emulator never drops the listeners of a closed connection, and
+ * runs their queries again on each later write.
+ */
+export async function unmountApp(page: Page): Promise<void> {
+  await page.evaluate(() => globalThis.updatePreviewSettings?.({ isAppMounted: false }));
+  await page.waitForTimeout(LISTENER_REMOVAL_MS);
+}
+
 export async function closePreviewPage(page: Page): Promise<void> {
-  await page.evaluate(() => globalThis.updatePreviewSettings?.({ isOnline: false }));
-  await page.waitForTimeout(300);
+  await unmountApp(page);
   await page.context().close();
 }

@@ -2,9 +2,11 @@ import { cleanupAsync, fireEvent, render, screen } from '@testing-library/react-
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { deleteApp } from 'firebase/app';
+import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { createSecurePersistence } from '@/adapters/createSecurePersistence';
 import { DependenciesContext } from '@/hooks/useDependencies';
+import { applyDeadline } from '@/services/networkErrors';
 
 import { createEmulatorBackend } from '../../dev/emulators/createEmulatorBackend';
 import { EMULATOR_PORTS } from '../../dev/emulators/emulatorSettings';
@@ -14,6 +16,8 @@ import { createFakeSecureStorage } from '../../dev/fakes/createFakeSecureStorage
 import { FakePdfViewer } from '../../dev/fakes/FakePdfViewer';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 
+const FLUSH_TIMEOUT_MS = 3000;
+
 let openBackend = null;
 
 /** The state that outlives the app's process, apart from AsyncStorage. */
@@ -21,9 +25,20 @@ export function createTestPhone() {
   return { ...createFakeDevice(), secureStorage: createFakeSecureStorage() };
 }
 
+/**
+ * The emulator never drops the listeners of a closed connection, and runs their queries again on
+ * each later write. A read on the same connection returns only after their removal has arrived.
+ */
+async function flushListenerRemovals({ db }) {
+  const read = getDocFromServer(doc(db, 'companies/none'));
+  await applyDeadline(read, FLUSH_TIMEOUT_MS).catch(() => undefined);
+}
+
 export async function closeApp() {
   await cleanupAsync();
-  if (openBackend) await deleteApp(openBackend.auth.app);
+  if (!openBackend) return;
+  await flushListenerRemovals(openBackend);
+  await deleteApp(openBackend.auth.app);
   openBackend = null;
 }
 
