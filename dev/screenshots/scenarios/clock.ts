@@ -19,7 +19,7 @@ async function updateSettings(page: Page, settings: Partial<PreviewSettings>): P
 
 /** On a slow connection the tab offers its buttons before the centers and the shift arrive. */
 async function waitForSchedule(page: Page, translate: Translate): Promise<void> {
-  await page.getByText(translate('clock.center')).waitFor();
+  await page.getByText(translate('clock.center'), { exact: true }).waitFor();
   await page.getByText(translate('clock.progress.notLoaded')).waitFor({ state: 'hidden' });
 }
 
