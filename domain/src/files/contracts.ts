@@ -13,7 +13,7 @@ export const fileContentSchema = z
   .pipe(z.base64());
 
 /** Names a file by the record that refers to it. */
-export const fileReferenceSchema = z.strictObject({
+const fileReferenceSchema = z.strictObject({
   collectionName: z.enum(['documents', 'requests', 'messages']),
   recordId: idSchema,
 });

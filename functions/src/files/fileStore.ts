@@ -2,7 +2,7 @@ import type { FileMimeType } from '@larkshift/domain/files/storedFile';
 
 import type { CallerContext } from '../core/context';
 
-export interface NewFile {
+interface NewFile {
   content: Buffer;
   /** A request or a message can refer only to an "attachment", and a document to a "document". */
   usage: 'attachment' | 'document';

@@ -6,7 +6,7 @@ import { assertValidFileSize } from '@/services/files.service';
 
 import { useDependencies } from '../useDependencies';
 
-export type FileSource = 'camera' | 'photos' | 'files';
+type FileSource = 'camera' | 'photos' | 'files';
 
 interface FileSelection {
   selectFile: (source: FileSource) => void;
