@@ -46,7 +46,7 @@ function recordOffline(taps: TimedTap[], endTime: string) {
 }
 
 function scrollToCorrection(page: Page, translate: Translate): Promise<void> {
-  return page.getByText(translate('clock.history')).scrollIntoViewIfNeeded();
+  return page.getByText(translate('clock.problems.correct')).first().scrollIntoViewIfNeeded();
 }
 
 /** Moves the fix on its way to the server, which then refuses the clock-in and stores nothing. */
