@@ -33,7 +33,6 @@ export function startService({
   // Detached, so that Ctrl-C reaches it once, from here. A second signal aborts the emulators' export.
   const subprocess = execa(file, args, {
     env,
-    all: true,
     buffer: false,
     detached: true,
     preferLocal: true,
@@ -53,10 +52,13 @@ export function startService({
   });
 
   return new Promise((resolve) => {
-    createInterface(subprocess.all).on('line', (line) => {
+    const handleLine = (line: string): void => {
       logStream.write(`${line}\n`);
       if (echoPattern?.test(line)) console.log(`[${name}] ${line}`);
       if (readyPattern.test(line)) resolve();
-    });
+    };
+    for (const output of [subprocess.stdout, subprocess.stderr]) {
+      if (output) createInterface(output).on('line', handleLine);
+    }
   });
 }

@@ -1,7 +1,6 @@
 export const common = {
   appName: 'Larkshift',
   all: 'All',
-  back: 'Back',
   cancel: 'Cancel',
   choose: 'Choose',
   clearSearch: 'Clear search',

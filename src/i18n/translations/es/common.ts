@@ -3,7 +3,6 @@ import type * as en from '../en/common';
 export const common: typeof en.common = {
   appName: 'Larkshift',
   all: 'Todo',
-  back: 'Atrás',
   cancel: 'Cancelar',
   choose: 'Elegir',
   clearSearch: 'Borrar búsqueda',
