@@ -1,3 +1,7 @@
+import { mkdirSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 import { execa } from 'execa';
 
 import { assertEmulatorToolsInstalled, assertPortsFree } from '../processes/prerequisites';
@@ -28,6 +32,11 @@ export async function startEmulators({
     stdio: 'inherit',
   });
 
+  // The CLI finds its hub through a temporary file named after the project. With a shared
+  // directory, stopping the test emulators would make the export of the development data fail.
+  const temporaryDirectory = path.join(tmpdir(), `larkshift-${name}`);
+  mkdirSync(temporaryDirectory, { recursive: true });
+
   console.log('Starting the Firebase emulators…');
   await startService({
     name,
@@ -42,7 +51,12 @@ export async function startEmulators({
       `--inspect-functions=${ports.inspector}`,
       ...flags,
     ],
-    env: { METADATA_SERVER_DETECTION: 'none', FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+    env: {
+      METADATA_SERVER_DETECTION: 'none',
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      TMPDIR: temporaryDirectory,
+      TEMP: temporaryDirectory,
+    },
     readyPattern: /All emulators ready/,
     echoPattern: /"severity":"ERROR"|Failed to load function/,
   });
