@@ -25,6 +25,10 @@ type Handler<Context, Input extends z.ZodType, Output extends z.ZodType> = (
 
 type Callable<Output extends z.ZodType> = CallableFunction<unknown, Promise<z.input<Output>>>;
 
+/** Calls per instance. A bulk call can hold a 10 MB file or a company's month in memory. */
+const DEFAULT_CONCURRENCY = 80;
+const BULK_CONCURRENCY = 8;
+
 const ERROR_CODES: Partial<Record<ViolationCode, FunctionsErrorCode>> = {
   account_inactive: 'permission-denied',
   forbidden: 'permission-denied',
@@ -45,7 +49,8 @@ function createEndpoint<Output extends z.ZodType>(
   handleRequest: (request: CallableRequest<unknown>) => Promise<z.input<Output>>,
 ): Callable<Output> {
   const timeoutSeconds = contract.timeoutSeconds ?? DEFAULT_CALL_TIMEOUT_SECONDS;
-  return onCall({ ...RUNTIME_OPTIONS, timeoutSeconds }, async (request) => {
+  const concurrency = contract.timeoutSeconds ? BULK_CONCURRENCY : DEFAULT_CONCURRENCY;
+  return onCall({ ...RUNTIME_OPTIONS, timeoutSeconds, concurrency }, async (request) => {
     try {
       return await handleRequest(request);
     } catch (error) {
