@@ -22,7 +22,8 @@ export default function SignedInLayout(): ReactNode {
           <Stack
             screenOptions={({ route }) => ({
               ...STACK_OPTIONS,
-              presentation: route.name.startsWith('(modals)') ? 'modal' : 'card',
+              // Without a value, a screen opened over a modal is modal too. iOS puts a card behind it.
+              presentation: route.name.startsWith('(modals)') ? 'modal' : undefined,
             })}
             screenLayout={({ route, children }) => (
               <RoleGuard routeName={route.name}>{children}</RoleGuard>
