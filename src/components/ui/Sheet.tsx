@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,43 +27,54 @@ export function Sheet({ title, onClose, isGrouped, isTall, children }: SheetProp
   const insets = useSafeAreaInsets();
   // A Modal has its own window, which BiometricGate cannot hide.
   const lockStatus = useLockStatus();
+  const isLocked = lockStatus === 'locked';
+  const [hasBeenPresented, setHasBeenPresented] = useState(!isLocked);
+  if (!isLocked && !hasBeenPresented) setHasBeenPresented(true);
+  // On iOS, hiding a Modal that presents a picker dismisses only the picker, and the Modal goes on
+  // blocking touches. It stays presented there, empty and beneath LockOverlay.
+  const isVisible = Platform.OS === 'ios' ? hasBeenPresented : !isLocked;
   return (
     <Modal
-      visible={lockStatus !== 'locked'}
+      visible={isVisible}
       transparent
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, lockStatus !== 'unlocked' && styles.hidden]}
-      >
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, isGrouped && styles.grouped, isTall && styles.tall]}
+      {!isLocked && (
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.backdrop, lockStatus === 'concealed' && styles.hidden]}
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, isGrouped && styles.grouped, isTall && styles.tall]}
           >
-            {title !== undefined && (
-              <Text variant="heading" role="heading">
-                {title}
-              </Text>
-            )}
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: insets.bottom + spacing.lg },
+              ]}
+            >
+              {title !== undefined && (
+                <Text variant="heading" role="heading">
+                  {title}
+                </Text>
+              )}
+              {children}
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      )}
     </Modal>
   );
 }
