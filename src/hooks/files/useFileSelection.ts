@@ -24,7 +24,7 @@ async function pickFile(
   return file ?? null;
 }
 
-/** Opens one system picker at a time, and calls onSelect with a file of a valid size. */
+/** Opens one system picker at a time until it yields a file of a valid size, for onSelect. */
 export function useFileSelection(onSelect: (file: LocalFile) => void): FileSelection {
   const { filePicker } = useDependencies();
   const { mutate, isPending, data, error } = useMutation({
@@ -39,9 +39,10 @@ export function useFileSelection(onSelect: (file: LocalFile) => void): FileSelec
       return result;
     },
   });
+  const hasSelectedFile = Boolean(data) && data !== 'permission_denied';
   return {
     selectFile: (source) => {
-      if (!isPending) mutate(source);
+      if (!isPending && !hasSelectedFile) mutate(source);
     },
     isCameraDenied: data === 'permission_denied',
     error,

@@ -8,14 +8,12 @@ import { Banner } from '@/components/ui/Banner';
 import { useTapRecorder } from '@/hooks/clock/useTapRecorder';
 import type { ClockDay } from '@/hooks/clock/useClockDay';
 import type { ClockSelection } from '@/hooks/clock/useClockSelection';
+import { useSheetCloseDelay } from '@/hooks/useSheetCloseDelay';
 import { spacing } from '@/styles/tokens';
 
 import { CenterSheet } from './CenterSheet';
 import { RoundActionButton } from './RoundActionButton';
 import { LocationRefusalSheet } from './LocationRefusalSheet';
-
-/** iOS cannot present the refusal sheet while the center sheet is still closing. */
-const SHEET_CLOSE_DELAY_MS = 400;
 
 /** The user may be in the middle of a session, and must be able to end it. */
 const UNKNOWN_STATUS_TYPES: ClockEventType[] = ['in', 'out'];
@@ -35,6 +33,7 @@ interface ClockControlsProps {
 export function ClockControls({ day, selection }: ClockControlsProps): ReactNode {
   const { t } = useTranslation();
   const recorder = useTapRecorder(day, selection);
+  const runAfterSheetCloses = useSheetCloseDelay();
   const [isChoosingCenter, setIsChoosingCenter] = useState(false);
   const types = day.status === 'unknown' ? UNKNOWN_STATUS_TYPES : VALID_EVENT_TYPES[day.status];
   const needsCenter = selection.center === null && selection.centerOptions.length > 0;
@@ -60,9 +59,7 @@ export function ClockControls({ day, selection }: ClockControlsProps): ReactNode
       {isChoosingCenter && (
         <CenterSheet
           selection={selection}
-          onSelect={(centerId) =>
-            setTimeout(() => recorder.recordTap('in', centerId), SHEET_CLOSE_DELAY_MS)
-          }
+          onSelect={(centerId) => runAfterSheetCloses(() => recorder.recordTap('in', centerId))}
           onClose={() => setIsChoosingCenter(false)}
         />
       )}

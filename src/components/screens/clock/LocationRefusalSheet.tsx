@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import type { TapRecorder, LocationRefusal } from '@/hooks/clock/useTapRecorder';
 import type { ClockSelection } from '@/hooks/clock/useClockSelection';
 import { useLocationSettings } from '@/hooks/clock/useLocationSettings';
+import { useSheetCloseDelay } from '@/hooks/useSheetCloseDelay';
 
 import { CenterSheet } from './CenterSheet';
 import { GeofenceDiagram } from './GeofenceDiagram';
@@ -54,6 +55,7 @@ export function LocationRefusalSheet({
 }: LocationRefusalSheetProps): ReactNode {
   const { t } = useTranslation();
   const [isChoosingCenter, setIsChoosingCenter] = useState(false);
+  const runAfterSheetCloses = useSheetCloseDelay();
   const retryClockIn = (): void => recorder.recordTap('in');
   const openSettings = useLocationSettings(retryClockIn);
   const needsSettings = SETTINGS_CAUSES.includes(refusal.cause);
@@ -79,7 +81,7 @@ export function LocationRefusalSheet({
       {isChoosingCenter && (
         <CenterSheet
           selection={selection}
-          onSelect={(centerId) => recorder.recordTap('in', centerId)}
+          onSelect={(centerId) => runAfterSheetCloses(() => recorder.recordTap('in', centerId))}
           onClose={() => setIsChoosingCenter(false)}
         />
       )}

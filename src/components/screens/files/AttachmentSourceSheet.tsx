@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFileSelection } from '@/hooks/files/useFileSelection';
+import { useSheetCloseDelay } from '@/hooks/useSheetCloseDelay';
 import type { LocalFile } from '@/ports/files';
 
 const SOURCES = [
@@ -22,15 +23,16 @@ interface AttachmentSourceSheetProps {
   onClose: () => void;
 }
 
-/** Stays open until the picker returns a file: iOS cannot present one while a sheet is closing. */
+/** Stays open until the picker has closed: iOS cannot animate the two at once. */
 export function AttachmentSourceSheet({
   onSelect,
   onClose,
 }: AttachmentSourceSheetProps): ReactNode {
   const { t } = useTranslation();
+  const runAfterSheetCloses = useSheetCloseDelay();
   const { selectFile, isCameraDenied, error } = useFileSelection((file) => {
     onSelect(file);
-    onClose();
+    runAfterSheetCloses(onClose);
   });
   return (
     <Sheet title={t('files.attach.add')} onClose={onClose} isGrouped>
