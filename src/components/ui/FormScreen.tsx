@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { showSuccess } from '@/hooks/feedback/outcomeFeedback';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
+import { useSheetCloseDelay } from '@/hooks/useSheetCloseDelay';
 import { createStyles } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
@@ -26,6 +27,8 @@ interface FormScreenProps {
   /** The form closes when this succeeds, and shows its error when it fails. */
   mutation: { isPending: boolean; isSuccess: boolean; error: unknown };
   successMessage: string;
+  /** A sheet started `mutation`, and may still be closing when it succeeds. */
+  isConfirmedInSheet?: boolean;
   /** Shown above the submit button, such as progress. */
   footer?: ReactNode;
   /** The children are a GroupedList, which scrolls by itself. */
@@ -47,6 +50,7 @@ export function FormScreen({
   isDirty,
   mutation,
   successMessage,
+  isConfirmedInSheet = false,
   footer,
   isList = false,
   children,
@@ -55,14 +59,19 @@ export function FormScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const runAfterSheetCloses = useSheetCloseDelay();
   const discardPrompt = useDiscardGuard(isDirty && !mutation.isSuccess);
 
-  const finishForm = useEffectEvent(() => {
-    showSuccess(successMessage);
-    closeForm();
+  const handleSuccess = useEffectEvent(() => {
+    const finishForm = (): void => {
+      showSuccess(successMessage);
+      closeForm();
+    };
+    if (isConfirmedInSheet) runAfterSheetCloses(finishForm);
+    else finishForm();
   });
   useEffect(() => {
-    if (mutation.isSuccess) finishForm();
+    if (mutation.isSuccess) handleSuccess();
   }, [mutation.isSuccess]);
 
   return (

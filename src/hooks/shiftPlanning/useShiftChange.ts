@@ -14,6 +14,7 @@ interface ShiftChange extends Pick<PlanSubmission, 'review' | 'mutation'> {
   submitEdit: (edit: Omit<ShiftEdit, 'changeId'>) => void;
   submitDeletion: (selection: Omit<ShiftSelection, 'changeId'>) => void;
   isDeleted: boolean;
+  hasClashes: boolean;
 }
 
 /** An edit that clashes with a holiday or leave asks for confirmation; any other saves at once. */
@@ -22,6 +23,7 @@ export function useShiftChange(): ShiftChange {
   const save = useCallableMutation(editShiftsContract);
   const deletion = useCallableMutation(deleteShiftsContract);
   const mutations = [preview, save, deletion];
+  const hasClashes = preview.isSuccess && preview.data.clashes.length > 0;
   const resetMutations = (): void => mutations.forEach((mutation) => mutation.reset());
 
   return {
@@ -41,7 +43,7 @@ export function useShiftChange(): ShiftChange {
       deletion.mutate({ ...selection, changeId: randomUUID() });
     },
     review:
-      preview.isSuccess && preview.data.clashes.length > 0 && save.isIdle
+      hasClashes && save.isIdle
         ? {
             previews: [preview.data],
             onConfirm: () => save.mutate(preview.variables),
@@ -49,6 +51,7 @@ export function useShiftChange(): ShiftChange {
           }
         : null,
     isDeleted: deletion.isSuccess,
+    hasClashes,
     mutation: {
       isPending: mutations.some(({ isPending }) => isPending),
       isSuccess: save.isSuccess || deletion.isSuccess,

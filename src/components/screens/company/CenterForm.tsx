@@ -45,6 +45,7 @@ export function CenterForm({ center }: { center?: Center }): ReactNode {
       )}
       isDirty={formState.isDirty}
       mutation={removal.isSuccess ? removal : save}
+      isConfirmedInSheet={removal.isSuccess}
       successMessage={
         removal.isSuccess
           ? t(`company.centers.outcomes.${removal.data.outcome}`, { name: center?.name })

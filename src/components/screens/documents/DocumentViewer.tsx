@@ -1,10 +1,12 @@
 import type { EmployeeDocument } from '@larkshift/domain/documents/employeeDocument';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useDocument } from '@/hooks/documents/useDocument';
 import { useSession } from '@/hooks/session/useSession';
+import { useSheetCloseDelay } from '@/hooks/useSheetCloseDelay';
 
 import { FileViewer } from '../files/FileViewer';
 import { ViewerLoader } from '../files/ViewerLoader';
@@ -19,6 +21,7 @@ export function DocumentViewer({ documentId }: { documentId: string }): ReactNod
   const { t } = useTranslation();
   const { employee } = useSession();
   const result = useDocument(documentId);
+  const runAfterSheetCloses = useSheetCloseDelay();
   // A copy, because the listener loses the document before the withdrawal's call returns.
   const [documentToWithdraw, setDocumentToWithdraw] = useState<EmployeeDocument | null>(null);
   return (
@@ -49,6 +52,7 @@ export function DocumentViewer({ documentId }: { documentId: string }): ReactNod
       {documentToWithdraw && (
         <WithdrawDocumentSheet
           document={documentToWithdraw}
+          onWithdrawn={() => runAfterSheetCloses(() => router.back())}
           onClose={() => setDocumentToWithdraw(null)}
         />
       )}

@@ -1,6 +1,5 @@
 import { withdrawDocumentContract } from '@larkshift/domain/documents/contracts';
 import type { EmployeeDocument } from '@larkshift/domain/documents/employeeDocument';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,19 +10,21 @@ import { useCallableMutation } from '@/hooks/queries/useServerMutation';
 
 interface WithdrawDocumentSheetProps {
   document: EmployeeDocument;
+  onWithdrawn: () => void;
   onClose: () => void;
 }
 
 export function WithdrawDocumentSheet({
   document,
+  onWithdrawn,
   onClose,
 }: WithdrawDocumentSheetProps): ReactNode {
   const { t } = useTranslation();
   const mutation = useCallableMutation(withdrawDocumentContract);
-  const leaveViewer = (): void => {
+  const handleSuccess = (): void => {
     showSuccess(t('documents.withdraw.success'));
     onClose();
-    router.back();
+    onWithdrawn();
   };
   return (
     <ConfirmSheet
@@ -35,7 +36,7 @@ export function WithdrawDocumentSheet({
       confirmLabel={t('documents.withdraw.confirm')}
       isDestructive
       mutation={mutation}
-      onConfirm={() => mutation.mutate({ documentId: document.id }, { onSuccess: leaveViewer })}
+      onConfirm={() => mutation.mutate({ documentId: document.id }, { onSuccess: handleSuccess })}
       onClose={onClose}
     >
       {document.openedAt !== null && (

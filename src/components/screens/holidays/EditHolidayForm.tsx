@@ -31,6 +31,7 @@ export function EditHolidayForm({ holiday }: { holiday: Holiday }): ReactNode {
       onSubmit={form.handleSubmit((input) => renaming.mutate(input))}
       isDirty={form.formState.isDirty}
       mutation={removal.isSuccess ? removal : renaming}
+      isConfirmedInSheet={removal.isSuccess}
       successMessage={t(removal.isSuccess ? 'holidays.edit.removed' : 'holidays.edit.success')}
     >
       <FormTextField control={form.control} name="name" label={t('holidays.name')} />

@@ -48,6 +48,7 @@ export function EditShiftForm({ shift }: { shift: Shift }): ReactNode {
       )}
       isDirty={form.formState.isDirty}
       mutation={change.mutation}
+      isConfirmedInSheet={change.isDeleted || change.hasClashes}
       successMessage={t(
         change.isDeleted ? 'shiftPlanning.edit.deleted' : 'shiftPlanning.edit.saved',
       )}

@@ -46,6 +46,7 @@ export function PlanFormScreen({
       onSubmit={onSubmit}
       isDirty={isDirty || progress !== null}
       mutation={mutation}
+      isConfirmedInSheet
       successMessage={t('shiftPlanning.saved', { count: savedShiftCount })}
       footer={progress && <PlanProgress {...progress} />}
     >
