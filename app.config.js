@@ -36,6 +36,8 @@ module.exports = ({ projectRoot }) => {
         monochromeImage: resolveAsset('monochrome-icon.png'),
         backgroundColor: BRAND_COLOR,
       },
+      // Without it, Android 12 and later may deliver a reminder up to an hour late.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       blockedPermissions: [
         'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
         'android.permission.READ_EXTERNAL_STORAGE',
