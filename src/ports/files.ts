@@ -8,7 +8,10 @@ export interface LocalFile {
   sizeBytes: number;
 }
 
-/** Each method resolves with no file when the user cancels. Photos are re-encoded as JPEG. */
+/**
+ * Each method resolves with no file when the user cancels. Photos are re-encoded as JPEG, except
+ * that pickFiles returns a PNG or an undecodable image unchanged.
+ */
 export interface FilePicker {
   takePhoto(): Promise<LocalFile | 'permission_denied' | null>;
   pickPhoto(): Promise<LocalFile | null>;
