@@ -41,6 +41,18 @@ export function buildEmployeeSearchQuery(
   return { collectionName: 'employees', filters, order: ['sortName', 'asc'] };
 }
 
+/** For HR. `manager.reportIds` also holds the deactivated reports. */
+export function buildActiveReportsQuery(manager: Employee): RecordQuery<'employees'> {
+  return {
+    collectionName: 'employees',
+    filters: [
+      ['companyId', '==', manager.companyId],
+      ['managerId', '==', manager.id],
+      ['active', '==', true],
+    ],
+  };
+}
+
 /** Reads every page of a search once. */
 export function fetchEmployees(
   { db }: Backend,

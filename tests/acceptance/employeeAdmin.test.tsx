@@ -138,6 +138,15 @@ test('deactivates a person after a confirmation, and reactivates them', async ()
   expect(await screen.findByRole('button', { name: 'Deactivate account' })).toBeOnTheScreen();
 });
 
+test('counts only the active reports in the warning about a manager', async () => {
+  const manager = await createTestEmployee(company, { fullName: 'Marco Bianchi', role: 'manager' });
+  await createTestEmployee(company, { manager });
+  await createTestEmployee(company, { manager, active: false });
+  await openAsHr(`/admin/employees/${manager.id}`);
+  await pressButton('Deactivate account');
+  expect(await screen.findByText(/^1 person will have no manager/)).toBeOnTheScreen();
+});
+
 test('tells the last HR administrator why they cannot be deactivated', async () => {
   await openAsHr(`/admin/employees/${hr.id}`);
   await pressButton('Deactivate account');
