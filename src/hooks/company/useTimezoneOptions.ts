@@ -33,7 +33,7 @@ export function useTimezoneOptions(): QueryResult<TimezoneOption[]> {
     return [
       options.find(({ value }) => value === currentTimezone) ?? aliasOption,
       ...options
-        .filter(({ value }) => value !== currentTimezone)
+        .filter(({ label }) => label !== aliasOption.label)
         .sort((first, second) => getRank(first.value) - getRank(second.value)),
     ];
   });
