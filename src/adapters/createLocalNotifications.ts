@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n/i18n';
 import type {
@@ -35,7 +36,8 @@ export function createLocalNotifications(): LocalNotifications {
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: Platform.OS === 'android',
       shouldSetBadge: false,
     }),
   });

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { createLocalNotifications } from '../createLocalNotifications';
 
@@ -19,6 +20,8 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const REMINDER = { id: 'first', title: 'Shift', body: 'Starts soon', path: '/', at: 1000 };
+
+afterEach(() => jest.restoreAllMocks());
 
 test.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
@@ -49,4 +52,14 @@ test('reports the tap that launched the app', () => {
   const handler = jest.fn();
   createLocalNotifications().onTap(handler);
   expect(handler).toHaveBeenCalledWith('/messages');
+});
+
+test.each([
+  ['android', true],
+  ['ios', false],
+])('a foreground notification on %s has shouldPlaySound %s', async (os, shouldPlaySound) => {
+  jest.replaceProperty(Platform, 'OS', os);
+  createLocalNotifications();
+  const [handler] = Notifications.setNotificationHandler.mock.lastCall;
+  expect(await handler.handleNotification()).toMatchObject({ shouldPlaySound });
 });
