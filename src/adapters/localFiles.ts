@@ -1,11 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import type { LocalFile, LocalFiles } from '@/ports/files';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
+
+/** The statement's 14 mm. iOS takes its margins from this option, and Android from `@page`. */
+const MARGINS_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
 
 /** Under the cache directory, which neither iCloud nor Android backs up. */
 const FILES_DIRECTORY_NAME = 'larkshift-files';
@@ -32,6 +35,16 @@ function toLocalFile(file: File, mimeType = file.type): LocalFile {
 function toSafeFileName(displayName: string): string {
   const safeName = displayName.replace(/[\\/:*?"<>|%#[\]{}^`\n\r\t]/g, '-').replace(/^\.+/, '');
   return safeName.replace(/^(.{80}).+(\.\w+)$/u, '$1$2');
+}
+
+/** On iOS, createFile throws if `name` exists. Android's document provider adds a suffix itself. */
+function findUnusedFileName(directory: Directory, name: string): string {
+  if (Platform.OS !== 'ios') return name;
+  let unusedName = name;
+  for (let copyNumber = 2; new File(directory, unusedName).exists; copyNumber += 1) {
+    unusedName = name.replace(/(\.\w+)?$/, ` (${copyNumber})$1`);
+  }
+  return unusedName;
 }
 
 function isPickerCancellation(error: unknown): boolean {
@@ -67,7 +80,7 @@ export const localFiles: LocalFiles = {
   readBase64: ({ uri }) => new File(uri).base64(),
 
   async renderPdf(html) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS, margins: MARGINS_POINTS });
     return toLocalFile(new File(uri), 'application/pdf');
   },
 
@@ -97,7 +110,8 @@ export const localFiles: LocalFiles = {
     try {
       const directory = await Directory.pickDirectoryAsync();
       const bytes = await new File(uri).bytes();
-      directory.createFile(toSafeFileName(displayName), mimeType).write(bytes);
+      const name = findUnusedFileName(directory, toSafeFileName(displayName));
+      directory.createFile(name, mimeType).write(bytes);
       return true;
     } catch (error) {
       if (isPickerCancellation(error)) return false;

@@ -52,12 +52,27 @@ test('a download resolves false when the directory picker is cancelled', async (
   );
 });
 
-test('renders a PDF on A4, not on the default US Letter', async () => {
+test('numbers the repeated downloads of a name into one directory', async () => {
+  const directory = new Directory(Paths.cache, 'downloads');
+  directory.create();
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory);
+  const file = await localFiles.writeFile(PDF_CONTENT);
+  for (let count = 0; count < 3; count += 1) await localFiles.downloadFile(file, 'a.pdf');
+  expect(
+    directory
+      .list()
+      .map(({ name }) => name)
+      .sort(),
+  ).toEqual(['a (2).pdf', 'a (3).pdf', 'a.pdf']);
+});
+
+test('renders a PDF on A4 with margins, not on the default borderless US Letter', async () => {
   printToFileAsync.mockResolvedValue(await localFiles.writeFile(PDF_CONTENT));
   await localFiles.renderPdf('<p>Statement</p>');
   expect(printToFileAsync).toHaveBeenCalledWith({
     html: '<p>Statement</p>',
     width: 595,
     height: 842,
+    margins: { top: 40, right: 40, bottom: 40, left: 40 },
   });
 });
