@@ -1,14 +1,24 @@
 import { SECOND_MS } from '@larkshift/domain/time/durations';
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { LocationProvider, LocationResult } from '@/ports/location';
 import { applyDeadline } from '@/services/networkErrors';
 
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 
+/** Android can turn location services on from a system dialog, which rejects when declined. */
+async function ensureServicesEnabled(): Promise<boolean> {
+  if (await Location.hasServicesEnabledAsync()) return true;
+  if (Platform.OS !== 'android') return false;
+  return Location.enableNetworkProviderAsync().then(
+    () => true,
+    () => false,
+  );
+}
+
 async function readLocation(): Promise<LocationResult> {
-  if (!(await Location.hasServicesEnabledAsync())) return { status: 'services_off' };
+  if (!(await ensureServicesEnabled())) return { status: 'services_off' };
 
   const permission = await Location.requestForegroundPermissionsAsync();
   if (!permission.granted) return { status: 'denied' };

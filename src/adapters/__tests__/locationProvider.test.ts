@@ -1,10 +1,12 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { locationProvider } from '../locationProvider';
 
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   hasServicesEnabledAsync: jest.fn(),
+  enableNetworkProviderAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
@@ -58,4 +60,25 @@ test('does not count the time spent in the permission dialog', async () => {
   const result = locationProvider.readLocation();
   await jest.advanceTimersByTimeAsync(60_000);
   expect((await result).status).toBe('fixed');
+});
+
+describe('on Android with location services off', () => {
+  let platform;
+
+  beforeEach(() => {
+    platform = jest.replaceProperty(Platform, 'OS', 'android');
+    Location.hasServicesEnabledAsync.mockResolvedValue(false);
+  });
+
+  afterEach(() => platform.restore());
+
+  test('returns a fix when the user accepts the system dialog', async () => {
+    Location.enableNetworkProviderAsync.mockResolvedValue(undefined);
+    expect((await locationProvider.readLocation()).status).toBe('fixed');
+  });
+
+  test('reports services_off when the user declines the system dialog', async () => {
+    Location.enableNetworkProviderAsync.mockRejectedValue(new Error('Unsatisfied settings'));
+    expect(await locationProvider.readLocation()).toEqual({ status: 'services_off' });
+  });
 });
