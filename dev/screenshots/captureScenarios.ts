@@ -25,8 +25,8 @@ const VARIANTS = {
   es: { locale: 'es-ES', screen: SMALL_SCREEN },
 };
 
-/** Longer than the app's wait for a first snapshot. */
-const QUERY_TIMEOUT_MS = 16_000;
+/** Longer than the app's wait for a first snapshot or for a callable. */
+const QUERY_TIMEOUT_MS = 301_000;
 const SETTLE_DELAY_MS = 600;
 const CONCURRENCY = 4;
 
@@ -145,7 +145,8 @@ export async function captureScenarios(
       await page.goto(scenario.path);
       await waitUntilRendered(page);
       await captureColorSchemes(page, `${filePrefix}-loading`);
-      await page.clock.fastForward(QUERY_TIMEOUT_MS * 20);
+      // A callable times out, waits, and times out again on its one retry.
+      for (let step = 0; step < 3; step += 1) await page.clock.fastForward(QUERY_TIMEOUT_MS);
       await captureColorSchemes(page, `${filePrefix}-error`);
     });
     const offlineScenario = { ...scenario, settings: { ...scenario.settings, isOnline: false } };

@@ -7,7 +7,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createClockWorkplace } from '../support/createClockWorkplace';
 import { recordClockDay, sendClockEvents } from '../support/recordClockDay';
-import { closeApp, createTestPhone, renderApp, signInAs } from '../support/renderApp';
+import {
+  closeApp,
+  createTestPhone,
+  renderApp,
+  signInAs,
+  waitUntilSaved,
+} from '../support/renderApp';
 import { pressButton, setOnline } from '../support/userActions';
 
 let workplace;
@@ -100,7 +106,7 @@ test('sends a queued clock-out after sign-out and sign-in', async () => {
 
 test('a launch with a stalled network shows Working and accepts a clock-out', async () => {
   await openWhileWorking();
-  await waitFor(async () => expect(await AsyncStorage.getItem(getCacheKey())).toContain('"in"'));
+  await waitUntilSaved(workplace.employee, '"in"');
 
   await runWithStalledServer(async (ports) => {
     await renderApp({ phone, ports });

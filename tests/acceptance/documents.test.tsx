@@ -15,7 +15,7 @@ import {
   PNG_BASE64,
   uploadTestDocument,
 } from '../support/fileFixtures';
-import { closeApp, renderApp, signInAs, submitSignIn } from '../support/renderApp';
+import { closeApp, renderApp, signInAs, submitSignIn, waitUntilSaved } from '../support/renderApp';
 import {
   enterText,
   openPath,
@@ -120,8 +120,7 @@ test('opens an opened document offline after a restart', async () => {
   const { id } = await uploadTestDocument(hr, employee);
   const { phone } = await openDocumentsTab();
   await viewPayslip();
-  const queriesKey = `larkshift.user.${employee.id}.queries`;
-  await waitFor(async () => expect(await AsyncStorage.getItem(queriesKey)).toContain(id));
+  await waitUntilSaved(employee, id);
 
   setOnline(phone, false);
   await renderApp({ phone, path: `/documents/${id}` });

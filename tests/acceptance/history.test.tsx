@@ -13,7 +13,7 @@ import { handleCloseMonth } from '../../functions/src/timesheets/handleCloseMont
 import { approveRequest, createTestTeam } from '../support/correctionFixtures';
 import { getTimezoneAtHour } from '../support/getTimezoneAtHour';
 import { recordClockDay, sendClockEvents } from '../support/recordClockDay';
-import { renderApp, signInAs } from '../support/renderApp';
+import { renderApp, signInAs, waitUntilSaved } from '../support/renderApp';
 import { findRecords } from '../support/serverRecords';
 import {
   enterText,
@@ -117,6 +117,11 @@ test('shows the current month offline after a restart', async () => {
   const { phone } = await signInAs(company, employee);
   await pressButton('History');
   await screen.findByLabelText('8 h worked');
+  await waitUntilSaved(employee, '"workDays","savedAs":"history"');
+  await waitUntilSaved(employee, '"requests","savedAs":"history"');
+  await waitUntilSaved(employee, `"shifts","savedAs":"${today.slice(0, 7)}`);
+  await waitUntilSaved(employee, '"savedAs":"leave');
+  await waitUntilSaved(employee, '"holidays"');
   phone.connectivity.setOnline(false);
   await renderApp({ phone, path: '/history' });
   expect(await screen.findByLabelText('8 h worked')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
-import { cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { deleteApp } from 'firebase/app';
@@ -62,6 +63,12 @@ export async function renderApp({
     </DependenciesContext>,
   );
   return { phone, backend, pushGateway };
+}
+
+/** The cache is written shortly after a change, so a test that restarts must wait for it. */
+export function waitUntilSaved(employee, expectedText) {
+  const key = `larkshift.user.${employee.id}.queries`;
+  return waitFor(async () => expect(await AsyncStorage.getItem(key)).toContain(expectedText));
 }
 
 export async function submitSignIn({ companyCode, email, password = TEST_PASSWORD }) {

@@ -1,9 +1,13 @@
+import { Agent } from 'node:http';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import XMLHttpRequest from 'xhr2';
 
 import { closeApp } from './renderApp';
 
+// Unlike a phone's network stack, Node does not repeat a request whose idle connection was closed.
+XMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 globalThis.XMLHttpRequest = XMLHttpRequest;
 
 configure({ asyncUtilTimeout: 20_000 });

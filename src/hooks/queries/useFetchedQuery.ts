@@ -1,3 +1,4 @@
+import { ViolationError } from '@larkshift/domain/violations/violation';
 import { type QueryKey, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
@@ -21,6 +22,7 @@ export function useFetchedQuery<Data>(
     queryKey: ['fetched', ...queryKey],
     queryFn: () => fetchData(backend),
     enabled: useIsFocused(),
+    retry: (failureCount, error) => failureCount === 0 && !(error instanceof ViolationError),
   });
   const hasFailed = isError && !isFetching;
   return {
