@@ -24,6 +24,5 @@ runCommand(async () => {
   if (jestArguments.length > 0) return runJest(jestArguments, DEVICE_TIMEZONES[1]);
 
   await runJest(['--selectProjects', 'domain'], DEVICE_TIMEZONES[0]);
-  await runJest([], DEVICE_TIMEZONES[1]);
-  await saveIndexUsage();
+  await runJest([], DEVICE_TIMEZONES[1]).finally(saveIndexUsage);
 });
