@@ -55,15 +55,11 @@ test('a download resolves false when the directory picker is cancelled', async (
 test('numbers the repeated downloads of a name into one directory', async () => {
   const directory = new Directory(Paths.cache, 'downloads');
   directory.create();
+  const createFile = jest.spyOn(directory, 'createFile');
   jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory);
   const file = await localFiles.writeFile(PDF_CONTENT);
   for (let count = 0; count < 3; count += 1) await localFiles.downloadFile(file, 'a.pdf');
-  expect(
-    directory
-      .list()
-      .map(({ name }) => name)
-      .sort(),
-  ).toEqual(['a (2).pdf', 'a (3).pdf', 'a.pdf']);
+  expect(createFile.mock.calls.map(([name]) => name)).toEqual(['a.pdf', 'a (2).pdf', 'a (3).pdf']);
 });
 
 test('renders a PDF on A4 with margins, not on the default borderless US Letter', async () => {
