@@ -32,6 +32,14 @@ interface ClockDecision {
   changedState: ClockState | null;
 }
 
+/** The rejections among the batch's earlier taps that affect the next one. */
+interface BatchRejections {
+  /** The rejected clock-in whose session the tap continues, if any. */
+  rejectedClockIn: RejectedClockEvent | null;
+  /** True once a clock-out of the open session has been rejected. */
+  hasRejectedClockOut: boolean;
+}
+
 function findSelectionViolation(records: ClockRecords, tap: StampedTap): Violation | null {
   const isUnknown = (id: string | null, options: { id: string }[]): boolean =>
     id !== null && !options.some((option) => option.id === id);
@@ -54,11 +62,10 @@ function findMonthViolation({ closedMonths }: ClockRecords, workDate: string): V
   return closedMonths.includes(month) ? { code: 'month_closed', params: { month } } : null;
 }
 
-/** `rejectedClockIn` is the batch's rejected clock-in whose session the tap continues, if any. */
 function decideClockEvent(
   records: ClockRecords,
   tap: StampedTap,
-  rejectedClockIn: RejectedClockEvent | null,
+  { rejectedClockIn, hasRejectedClockOut }: BatchRejections,
 ): ClockResult {
   const { state, employee } = records;
   const at = Math.max(tap.at, state?.lastEventAt ?? 0);
@@ -68,11 +75,17 @@ function decideClockEvent(
     tap.type !== 'in' && status !== 'off' && at - tap.at <= MAX_JITTER_MS && state?.openSession;
   const session = isInOpenSession || clockIn.session;
   const geofence = tap.type === 'in' ? clockIn.geofence : UNCHECKED_GEOFENCE;
+  // Continuing the session would count the time since its rejected clock-out as work.
+  const sessionViolation: Violation | null =
+    hasRejectedClockOut && status !== 'off'
+      ? { code: 'clock_after_rejected_clock_out', params: {} }
+      : null;
 
   const violation =
     tap.timingViolation ??
     findSelectionViolation(records, tap) ??
     findOrderViolation(records, tap.at) ??
+    sessionViolation ??
     findTransitionViolation(status, tap.type) ??
     findMonthViolation(records, session.workDate) ??
     geofence.violation;
@@ -86,7 +99,7 @@ function decideClockEvent(
   const { workDate, centerId, activityId } = rejectedClockIn ?? session;
   return {
     status: 'rejected',
-    isRetained: tap.offlineQueued,
+    isRetained: tap.offlineQueued || sessionViolation !== null,
     event: {
       id: tap.id,
       companyId: employee.companyId,
@@ -120,21 +133,31 @@ function applyResult(records: ClockRecords, result: ClockResult): ClockRecords {
   return { ...records, storedResults, workDays, state };
 }
 
+/** A clock-out from before the session's start belongs to an earlier session on another phone. */
+function isRejectedSessionEnd({ state }: ClockRecords, { status, event }: ClockResult): boolean {
+  if (status !== 'rejected' || event.type !== 'out' || !state?.openSession) return false;
+  return event.at >= state.openSession.start - MAX_JITTER_MS;
+}
+
 /** Judges each tap at its own time. A tap whose id is stored gets its first result again. */
 export function decideClockEvents(initialRecords: ClockRecords, taps: StampedTap[]): ClockDecision {
   let records = initialRecords;
   let rejectedClockIn: RejectedClockEvent | null = null;
+  let hasRejectedClockOut = false;
   const results: ClockResult[] = [];
 
   for (const tap of taps) {
     if (tap.type === 'in') rejectedClockIn = null;
     const storedResult = records.storedResults.find(({ event }) => event.id === tap.id);
-    const result: ClockResult = storedResult ?? decideClockEvent(records, tap, rejectedClockIn);
+    const result: ClockResult =
+      storedResult ?? decideClockEvent(records, tap, { rejectedClockIn, hasRejectedClockOut });
     results.push(result);
     if (!storedResult && (result.status === 'stored' || result.isRetained)) {
       records = applyResult(records, result);
     }
     if (tap.type === 'in' && result.status === 'rejected') rejectedClockIn = result.event;
+    if (tap.type === 'in' && result.status === 'stored') hasRejectedClockOut = false;
+    hasRejectedClockOut ||= isRejectedSessionEnd(records, result);
   }
 
   return {

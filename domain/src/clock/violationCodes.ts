@@ -1,4 +1,5 @@
 export const CLOCK_VIOLATION_CODES = [
+  'clock_after_rejected_clock_out',
   'clock_already_clocked_in',
   'clock_already_on_break',
   'clock_event_in_future',

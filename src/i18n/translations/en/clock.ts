@@ -102,6 +102,7 @@ export const clock = {
 };
 
 export const clockViolations = {
+  clock_after_rejected_clock_out: 'An earlier clock-out was not accepted.',
   clock_already_clocked_in: 'You were already clocked in, perhaps from another phone.',
   clock_already_on_break: 'You were already on a break.',
   clock_event_in_future: 'The phone’s clock was changed before this entry was sent.',

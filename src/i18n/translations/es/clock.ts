@@ -111,6 +111,7 @@ export const clock: typeof en.clock = {
 };
 
 export const clockViolations: typeof en.clockViolations = {
+  clock_after_rejected_clock_out: 'No se aceptó una salida anterior.',
   clock_already_clocked_in: 'Ya habías fichado la entrada, quizá desde otro teléfono.',
   clock_already_on_break: 'Ya estabas en pausa.',
   clock_event_in_future: 'Se cambió la hora del teléfono antes de enviar este fichaje.',
