@@ -27,13 +27,16 @@ function suggestBreak({ start, end }: Interval, durationMs: number): Interval {
   return { start: start + offsetMs, end: start + offsetMs + durationMs };
 }
 
+function listShiftGaps(shifts: PlannedShift[]): Interval[] {
+  return shifts.map(({ end }, index) => ({ start: end, end: shifts[index + 1]?.start ?? end }));
+}
+
 /** A shift's span beyond its theoretical time is a break, as is the gap between two shifts. */
 function listPlannedBreaks(shifts: PlannedShift[]): Interval[] {
-  return shifts.flatMap((shift, index) => {
-    const breakMs = shift.end - shift.start - shift.theoreticalMinutes * MINUTE_MS;
-    const gap = { start: shift.end, end: shifts[index + 1]?.start ?? shift.end };
-    return [suggestBreak(shift, breakMs), gap];
-  });
+  const shiftBreaks = shifts.map((shift) =>
+    suggestBreak(shift, shift.end - shift.start - shift.theoreticalMinutes * MINUTE_MS),
+  );
+  return [...shiftBreaks, ...listShiftGaps(shifts)];
 }
 
 /** The gap between two sessions is a break. */
@@ -54,6 +57,15 @@ function listRecordedBreaks(events: TimedEvent[], end: number): Interval[] {
     breaks.push({ start: stop.at, end: hasClockOut ? end : defaultEnd });
   }
   return breaks;
+}
+
+/** Returns the gaps between shifts that follow `lastEvent`, or that a break it starts falls in. */
+function listRemainingGaps(shifts: PlannedShift[], lastEvent: TimedEvent): Interval[] {
+  if (lastEvent.type === 'out') return [];
+  const gaps = listShiftGaps(shifts);
+  if (lastEvent.type !== 'break_start') return gaps.filter(({ start }) => start > lastEvent.at);
+  const breakEnd = lastEvent.at + DEFAULT_BREAK_MINUTES * MINUTE_MS;
+  return gaps.map(({ start, end }) => ({ start: Math.max(start, breakEnd), end }));
 }
 
 function keepLongestBreaks(breaks: Interval[]): Interval[] {
@@ -80,5 +92,6 @@ export function suggestCorrection({ date, timezone, events, shifts }: RecordedDa
     lastEvent.type === 'out'
       ? lastEvent.at
       : Math.max(plannedEnd ?? start + DEFAULT_SPAN_MS, lastEvent.at);
-  return { start, end, breaks: keepLongestBreaks(listRecordedBreaks(events, end)) };
+  const breaks = [...listRecordedBreaks(events, end), ...listRemainingGaps(shifts, lastEvent)];
+  return { start, end, breaks: keepLongestBreaks(breaks) };
 }

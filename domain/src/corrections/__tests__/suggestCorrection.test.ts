@@ -30,6 +30,10 @@ function listSuggestedIntervals(events, shifts = []) {
 }
 
 const DAY_SHIFT = ['09:00', '17:30', 480];
+const SPLIT_SHIFTS = [
+  ['09:00', '13:00', 240],
+  ['16:00', '20:00', 240],
+];
 
 test('takes the start, the end and the breaks from the recorded day', () => {
   const events = ['in 09:04', 'break_start 13:00', 'break_end 14:00', 'out 18:02'];
@@ -64,11 +68,22 @@ test('takes an empty day from the shift, with the break that its theoretical tim
 });
 
 test('makes a break of the gap between two shifts', () => {
-  const shifts = [
-    ['09:00', '13:00', 240],
-    ['16:00', '20:00', 240],
-  ];
-  expect(listSuggestedIntervals([], shifts)).toEqual(['09:00-20:00', '13:00-16:00']);
+  expect(listSuggestedIntervals([], SPLIT_SHIFTS)).toEqual(['09:00-20:00', '13:00-16:00']);
+});
+
+test.each([
+  [['in 09:00'], ['09:00-20:00', '13:00-16:00']],
+  [
+    ['in 09:00', 'out 13:02', 'in 15:55'],
+    ['09:00-20:00', '13:02-15:55'],
+  ],
+  [
+    ['in 09:00', 'break_start 12:58'],
+    ['09:00-20:00', '12:58-13:28', '13:28-16:00'],
+  ],
+  [['in 09:00', 'out 12:00'], ['09:00-12:00']],
+])('on split shifts, completes %j as %j', (events, expectedIntervals) => {
+  expect(listSuggestedIntervals(events, SPLIT_SHIFTS)).toEqual(expectedIntervals);
 });
 
 test('suggests office hours for a day with neither entries nor a shift', () => {
