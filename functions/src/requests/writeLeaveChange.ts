@@ -28,9 +28,14 @@ export function writeLeaveChange(
   const otherRequests = records.requests.filter(({ id }) => id !== changedRequest?.id);
   const requests = changedRequest ? [...otherRequests, changedRequest] : otherRequests;
   const nextRecords = { ...records, requests: requests.filter(isActiveLeave) };
+  // A recount applies the current weekdays, and only decided sick leave affects other requests.
+  const recountsOtherRequests =
+    !changedRequest || (changedRequest.category === 'sick' && changedRequest.status !== 'pending');
 
   const recountedRequests = requests.map((request) => {
-    const recounted = isActiveLeave(request) ? recountLeave(nextRecords, request, dates) : request;
+    const needsRecount =
+      isActiveLeave(request) && (request === changedRequest || recountsOtherRequests);
+    const recounted = needsRecount ? recountLeave(nextRecords, request, dates) : request;
     const { id: requestId, category, days } = recounted;
     if (request === changedRequest || !isDeepStrictEqual(request, recounted)) {
       transaction.set(getCollection(context.db, 'requests').doc(requestId), recounted);

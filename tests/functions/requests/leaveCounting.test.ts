@@ -4,6 +4,7 @@ import {
   createTestCenter,
   createTestEmployee,
   createTestHoliday,
+  saveRecord,
 } from '../../../dev/fixtures/records';
 import { createApprovedTestRequest, submitTestRequest } from '../../../dev/fixtures/requests';
 import { updateEmployee } from '../../../functions/src/employees';
@@ -100,6 +101,13 @@ describe('sick leave during a vacation', () => {
 
   test('gives back nothing until it is approved', async () => {
     await approveLeave(JULY_VACATION);
+    await submitTestRequest(employee, JULY_SICK_LEAVE);
+    expect((await readBalance(employee)).takenDays).toBe(10);
+  });
+
+  test('keeps the count of earlier weekdays while it is pending', async () => {
+    await approveLeave(JULY_VACATION);
+    await saveRecord('employees', { ...employee, workWeekdays: [1] });
     await submitTestRequest(employee, JULY_SICK_LEAVE);
     expect((await readBalance(employee)).takenDays).toBe(10);
   });
