@@ -6,11 +6,11 @@ import { getWorkCalendar, type LeaveRecords } from './leaveRecords';
 export type LeaveDraft = Pick<RequestDraft, 'category' | 'startDate' | 'endDate' | 'halfDay'>;
 
 function getSickFraction(requests: EmployeeRequest[], date: string): number {
-  const fractions = requests
+  const sickDays = requests
     .filter(({ category, status }) => category === 'sick' && status === 'approved')
     .filter((sickLeave) => isDateInRange(date, sickLeave))
-    .map(({ halfDay }) => (halfDay ? 0.5 : 1));
-  return Math.max(0, ...fractions);
+    .reduce((sum, { halfDay }) => sum + (halfDay ? 0.5 : 1), 0);
+  return Math.min(1, sickDays);
 }
 
 /**
