@@ -1,3 +1,4 @@
+import { addDaysToDate, getDateYear } from '../time/calendarDates';
 import { buildSearchFields } from './buildSearchFields';
 import type { Employee } from './employee';
 import type { EmployeeDetails } from './employeeDetails';
@@ -13,20 +14,35 @@ function preserveAllowance(
     : [...pastAllowances, { lastYear, days: annualLeaveDays }];
 }
 
+/** The first change on a date records the default center that the earlier dates had. */
+function preserveDefaultCenter(
+  { pastDefaultCenters, defaultCenterId }: Employee,
+  today: string,
+): Employee['pastDefaultCenters'] {
+  const lastDate = addDaysToDate(today, -1);
+  return pastDefaultCenters.some((center) => center.lastDate >= lastDate)
+    ? pastDefaultCenters
+    : [...pastDefaultCenters, { lastDate, centerId: defaultCenterId }];
+}
+
 /** Returns the edited record, with the fields that derive from its own details. */
 export function applyEmployeeChanges(
   employee: Employee,
   changes: Partial<EmployeeDetails>,
-  currentYear: number,
+  today: string,
 ): Employee {
   const editedEmployee = { ...employee, ...changes };
   const hasNewAllowance = editedEmployee.annualLeaveDays !== employee.annualLeaveDays;
+  const hasNewCenter = editedEmployee.defaultCenterId !== employee.defaultCenterId;
   return {
     ...editedEmployee,
     ...buildSearchFields(editedEmployee),
     pastAllowances: hasNewAllowance
-      ? preserveAllowance(employee, currentYear)
+      ? preserveAllowance(employee, getDateYear(today))
       : employee.pastAllowances,
+    pastDefaultCenters: hasNewCenter
+      ? preserveDefaultCenter(employee, today)
+      : employee.pastDefaultCenters,
   };
 }
 

@@ -12,6 +12,7 @@ export function buildInvitedEmployee(
     ...buildSearchFields(invitee),
     reportIds: [],
     pastAllowances: [],
+    pastDefaultCenters: [],
     active: true,
     firstSignInAt: null,
     deactivatedAt: null,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   companyRecordSchema,
+  dateSchema,
   idSchema,
   instantSchema,
   MAX_NAME_LENGTH,
@@ -26,6 +27,10 @@ export const employeeSchema = companyRecordSchema.extend({
   position: z.string().trim().max(MAX_NAME_LENGTH),
   department: z.string().trim().max(MAX_NAME_LENGTH),
   defaultCenterId: idSchema.nullable(),
+  /** Earlier values of defaultCenterId, oldest first, each with the last date that it covers. */
+  pastDefaultCenters: z
+    .array(z.object({ lastDate: dateSchema, centerId: idSchema.nullable() }))
+    .default([]),
   managerId: idSchema.nullable(),
   /** Copied from the manager's record, which an employee cannot read. */
   managerName: z.string().nullable(),

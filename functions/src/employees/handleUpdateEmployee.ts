@@ -5,7 +5,6 @@ import {
 } from '@larkshift/domain/employees/applyEmployeeChanges';
 import { MANAGER_ROLES } from '@larkshift/domain/employees/employee';
 import type { EmployeeDetails } from '@larkshift/domain/employees/employeeDetails';
-import { getDateYear } from '@larkshift/domain/time/calendarDates';
 import { getLocalDate } from '@larkshift/domain/time/wallClock';
 
 import { appendAuditEntry } from '../audit/appendAuditEntry';
@@ -29,7 +28,7 @@ export async function handleUpdateEmployee(
 
   await db.runTransaction(async (transaction) => {
     const previous = await loadCompanyRecord(context, 'employees', employeeId, transaction);
-    const edited = applyEmployeeChanges(previous, changes, getDateYear(today));
+    const edited = applyEmployeeChanges(previous, changes, today);
     const previousAssignments = await loadAssignments(context, transaction, previous);
     const { manager, center } = await loadAssignments(context, transaction, edited);
     const canManage = MANAGER_ROLES.includes(edited.role);

@@ -1,6 +1,6 @@
 import { getWorkDayRange } from '@larkshift/domain/history/buildMonthContext';
 import type { MonthRecords } from '@larkshift/domain/history/summarizeDay';
-import { filterHolidaysByCenter } from '@larkshift/domain/holidays/holiday';
+import { filterHolidaysByEmployee } from '@larkshift/domain/holidays/filterHolidaysByEmployee';
 import type { Employee } from '@larkshift/domain/employees/employee';
 import { groupByEmployee } from '@larkshift/domain/records/groupByEmployee';
 import { type DateRange, getMonthRange, listDates } from '@larkshift/domain/time/calendarDates';
@@ -51,10 +51,10 @@ export async function loadMonthRecords(
   const workDaysByEmployee = groupByEmployee(workDays);
   const shiftsByEmployee = groupByEmployee(shifts);
   const requestsByEmployee = groupByEmployee([...approvedRequests, ...pendingRequests]);
-  return ({ id, defaultCenterId }) => ({
-    workDays: workDaysByEmployee.get(id) ?? [],
-    shifts: shiftsByEmployee.get(id) ?? [],
-    requests: requestsByEmployee.get(id) ?? [],
-    holidays: filterHolidaysByCenter(holidays, defaultCenterId),
+  return (employee) => ({
+    workDays: workDaysByEmployee.get(employee.id) ?? [],
+    shifts: shiftsByEmployee.get(employee.id) ?? [],
+    requests: requestsByEmployee.get(employee.id) ?? [],
+    holidays: filterHolidaysByEmployee(holidays, employee),
   });
 }

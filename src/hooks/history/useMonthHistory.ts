@@ -2,7 +2,7 @@ import type { Employee } from '@larkshift/domain/employees/employee';
 import { buildMonthContext, getWorkDayRange } from '@larkshift/domain/history/buildMonthContext';
 import type { MonthSummary } from '@larkshift/domain/history/monthSummary';
 import { summarizeMonth } from '@larkshift/domain/history/summarizeMonth';
-import { filterHolidaysByCenter } from '@larkshift/domain/holidays/holiday';
+import { filterHolidaysByEmployee } from '@larkshift/domain/holidays/filterHolidaysByEmployee';
 import type { EmployeeRequest } from '@larkshift/domain/requests/employeeRequest';
 import { getDateMonth, getDateYear, getMonthRange } from '@larkshift/domain/time/calendarDates';
 import type { Timesheet } from '@larkshift/domain/timesheets/timesheet';
@@ -66,7 +66,7 @@ export function useMonthHistory(employee: Employee, month: string): QueryResult<
           workDays,
           shifts,
           requests: [...leave, ...corrections],
-          holidays: filterHolidaysByCenter(holidays, employee.defaultCenterId),
+          holidays: filterHolidaysByEmployee(holidays, employee),
         }),
     }),
   );

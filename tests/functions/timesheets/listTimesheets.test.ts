@@ -1,6 +1,12 @@
 import { createCallerContext } from '../../../dev/fixtures/context';
-import { buildTestEmployee, saveRecord } from '../../../dev/fixtures/records';
+import {
+  buildTestEmployee,
+  createTestCenter,
+  createTestHoliday,
+  saveRecord,
+} from '../../../dev/fixtures/records';
 import { submitTestRequest } from '../../../dev/fixtures/requests';
+import { handleUpdateEmployee } from '../../../functions/src/employees/handleUpdateEmployee';
 import { handleGetTimesheetTotals } from '../../../functions/src/timesheets/handleGetTimesheetTotals';
 import { handleListCloseBlockers } from '../../../functions/src/timesheets/handleListCloseBlockers';
 import { handleListTimesheets } from '../../../functions/src/timesheets/handleListTimesheets';
@@ -83,6 +89,18 @@ test('counts a missed shift, a 13 h day and a short rest as days to check', asyn
   await recordSession(employee, '2026-10-07', ['06:00', '12:00']);
   const { rows } = await handleListTimesheets(hrContext, { ...FIRST_PAGE, searchText: 'lucia' });
   expect(rows[0].flaggedDayCount).toBe(3);
+});
+
+test("keeps the holiday minutes of a person's former default center", async () => {
+  const { company, center, employee, hrContext } = payroll;
+  await saveRecord('employees', { ...employee, defaultCenterId: center.id });
+  await createTestHoliday(company, { date: '2026-10-09', centerId: center.id });
+  await recordSession(employee, '2026-10-09', ['09:00', '17:00']);
+  const changes = { defaultCenterId: (await createTestCenter(company)).id };
+  await handleUpdateEmployee(hrContext, { employeeId: employee.id, changes });
+
+  const { rows } = await handleListTimesheets(hrContext, { ...FIRST_PAGE, searchText: 'lucia' });
+  expect(rows[0].totals.holidayMinutes).toBe(480);
 });
 
 test('gives no company difference while the month is running', async () => {
