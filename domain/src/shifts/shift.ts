@@ -15,6 +15,8 @@ export const shiftSchema = employeeRecordSchema.extend({
   start: instantSchema,
   end: instantSchema,
   theoreticalMinutes: z.number().int().min(0),
+  /** Present only when a clock change clamps theoreticalMinutes below the value that was entered. */
+  enteredMinutes: z.number().int().min(0).optional(),
   note: noteSchema,
   /** Shared by the shifts of one weekly repeat. */
   seriesId: idSchema.nullable(),

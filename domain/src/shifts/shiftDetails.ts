@@ -43,7 +43,7 @@ export function getShiftDetails(shift: Shift, timezone: string): ShiftDetails {
     centerId: shift.centerId,
     startTime: toWallClock(shift.start, timezone).time,
     endTime: toWallClock(shift.end, timezone).time,
-    theoreticalMinutes: shift.theoreticalMinutes,
+    theoreticalMinutes: shift.enteredMinutes ?? shift.theoreticalMinutes,
     note: shift.note,
   };
 }

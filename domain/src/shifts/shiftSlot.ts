@@ -56,12 +56,15 @@ export function buildShiftSlot(
   // A start inside the spring gap moves forward, and can pass the end of a short shift.
   const end =
     wallClockEnd > start ? wallClockEnd : start + calculateSpanMinutes(details) * MINUTE_MS;
+  const enteredMinutes = details.theoreticalMinutes;
+  const theoreticalMinutes = Math.min(enteredMinutes, roundToMinutes(end - start));
   return {
     date,
     start,
     end,
     centerId: details.centerId,
-    theoreticalMinutes: Math.min(details.theoreticalMinutes, roundToMinutes(end - start)),
+    theoreticalMinutes,
+    ...(theoreticalMinutes < enteredMinutes && { enteredMinutes }),
     note: details.note,
   };
 }

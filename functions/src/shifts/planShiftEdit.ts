@@ -80,7 +80,8 @@ export async function planShiftEdit(
 
   const applyEdit = (storedShift: Shift): Shift => {
     const editedDate = storedShift.id === shift.id ? date : storedShift.date;
-    return { ...storedShift, ...buildShiftSlot(editedDate, details, timezone, storedShift) };
+    const { enteredMinutes: _enteredMinutes, ...storedFields } = storedShift;
+    return { ...storedFields, ...buildShiftSlot(editedDate, details, timezone, storedShift) };
   };
   const editedShifts = selectedShifts.map(applyEdit);
   const dates = [shift.date, ...editedShifts.map((editedShift) => editedShift.date)];

@@ -72,6 +72,22 @@ describe('editShifts', () => {
     expect(await listNotes(fixture.employee)).toEqual(expectedNotes);
   });
 
+  test('stores the entered minutes only while the spring night clamps them', async () => {
+    const editNight = async (theoreticalMinutes) => {
+      const night = {
+        date: '2027-03-27',
+        startTime: '22:00',
+        endTime: '06:00',
+        theoreticalMinutes,
+      };
+      await runCallable(editShifts, fixture.hr, buildEdit(series[2], night));
+      const shift = (await findShifts(fixture.employee))[2];
+      return [shift.theoreticalMinutes, shift.enteredMinutes];
+    };
+    expect(await editNight(450)).toEqual([420, 450]);
+    expect(await editNight(400)).toEqual([400, undefined]);
+  });
+
   test("leaves a colleague's shifts of the same series alone", async () => {
     const edit = buildEdit(series[0], { scope: 'following', note: 'Dock 3' });
     await runCallable(editShifts, fixture.hr, edit);

@@ -5,6 +5,7 @@ import { resolveClashes } from '../resolveClashes';
 import { suggestBreakMinutes } from '../shiftDetails';
 import { findPatternViolation, listPatternDates } from '../shiftPattern';
 import { buildShiftSlot } from '../shiftSlot';
+import { copyShiftSlots } from '../weekCopy';
 
 const TIMEZONE = 'Europe/Madrid';
 const NO_RECORDS = {
@@ -49,6 +50,12 @@ describe('buildShiftSlot', () => {
       end: Date.parse('2027-03-28T02:15Z'),
     });
   });
+});
+
+test('a copy of the spring night to an ordinary night schedules the entered minutes', () => {
+  const copy = { type: 'copy', sourceDate: '2027-03-22', targetDate: '2027-03-29' };
+  const [slot] = copyShiftSlots(copy, [buildSlot('2027-03-27', '22:00', '06:00', 450)], TIMEZONE);
+  expect([slot.theoreticalMinutes, slot.enteredMinutes]).toEqual([450, undefined]);
 });
 
 test.each([
