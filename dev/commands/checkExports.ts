@@ -38,7 +38,7 @@ async function checkPhoneBundles(): Promise<void> {
     'expo',
     ['export', ...platformFlags, '--source-maps', '--output-dir', EXPORT_DIRECTORY],
     {
-      env: { ...EXPO_ENVIRONMENT, ...PLACEHOLDER_SETTINGS },
+      env: { ...process.env, ...EXPO_ENVIRONMENT, ...PLACEHOLDER_SETTINGS },
       preferLocal: true,
     },
   );
@@ -71,7 +71,7 @@ async function checkFunctionsDirectory(): Promise<void> {
     await execa('npm', ['install', '--omit=dev', '--no-audit', '--no-fund'], { cwd });
     const { stdout } = await execa('node', ['--print', 'Object.keys(require(".")).length'], {
       cwd,
-      env: { METADATA_SERVER_DETECTION: 'none' },
+      env: { ...process.env, METADATA_SERVER_DETECTION: 'none' },
     });
     console.log(`functions: ${stdout} functions load outside the checkout`);
   } finally {

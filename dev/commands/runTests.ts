@@ -9,7 +9,7 @@ const DEVICE_TIMEZONES = ['Pacific/Auckland', 'America/Los_Angeles'] as const;
 
 async function runJest(args: string[], timezone: string): Promise<void> {
   const options = {
-    env: { TZ: timezone },
+    env: { ...process.env, TZ: timezone },
     preferLocal: true,
     reject: false,
     stdio: 'inherit',

@@ -18,6 +18,6 @@ export function startMetro(
     command: ['expo', 'start', `dev/${project}`, '--port', String(port), ...flags],
     env: EXPO_ENVIRONMENT,
     readyPattern: /Waiting on http/,
-    echoPattern: /Bundled|Bundling failed|ERROR|Unable to resolve/,
+    echoPattern: /Bundling failed|ERROR|Unable to resolve/,
   });
 }

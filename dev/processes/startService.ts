@@ -32,7 +32,7 @@ export function startService({
 
   // Detached, so that Ctrl-C reaches it once, from here. A second signal aborts the emulators' export.
   const subprocess = execa(file, args, {
-    env,
+    env: { ...process.env, ...env },
     buffer: false,
     detached: true,
     preferLocal: true,

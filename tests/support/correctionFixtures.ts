@@ -6,7 +6,7 @@ import { handleDecideRequest } from '../../functions/src/requests/handleDecideRe
 import { recordClockDay } from './recordClockDay';
 import { readRecord } from './serverRecords';
 
-export const WORK_DATE = '2026-11-02';
+const WORK_DATE = '2026-11-02';
 
 /** Returns a Madrid time in November 2026, by default on WORK_DATE. */
 export function getInstant(time, dayOfMonth = 2) {

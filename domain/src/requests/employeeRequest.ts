@@ -19,7 +19,7 @@ export type RequestCategory = (typeof REQUEST_CATEGORIES)[number];
 
 export const MAX_CORRECTION_BREAK_COUNT = 6;
 
-export const correctionSchema = intervalSchema.extend({
+const correctionSchema = intervalSchema.extend({
   breaks: z.array(intervalSchema).max(MAX_CORRECTION_BREAK_COUNT),
 });
 export type Correction = z.infer<typeof correctionSchema>;

@@ -4,7 +4,7 @@ import { monthSummarySchema } from '../history/monthSummary';
 import { employeeRecordSchema, idSchema, monthSchema } from '../records/fieldSchemas';
 
 /** One person's month, with every name that is shown or exported beside it. */
-export const timesheetContentSchema = z.object({
+const timesheetContentSchema = z.object({
   employeeId: idSchema,
   fullName: z.string(),
   employeeNo: z.string(),
