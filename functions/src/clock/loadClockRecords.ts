@@ -1,4 +1,3 @@
-import type { ClockState } from '@larkshift/domain/clock/clockState';
 import type { ClockResult } from '@larkshift/domain/clock/contracts';
 import type { ClockRecords } from '@larkshift/domain/clock/decideClockEvents';
 import { type ClockSettings, rankClockInCenterIds } from '@larkshift/domain/clock/planClockIn';
@@ -10,7 +9,6 @@ import {
 import type { StampedTap } from '@larkshift/domain/clock/stampClockTap';
 import { getWorkDayId } from '@larkshift/domain/clock/workDay';
 import type { Center } from '@larkshift/domain/company/center';
-import type { CollectionRecords } from '@larkshift/domain/records/collectionSchemas';
 import type { Shift } from '@larkshift/domain/shifts/shift';
 import { DAY_MS } from '@larkshift/domain/time/durations';
 import { ViolationError } from '@larkshift/domain/violations/violation';
@@ -18,30 +16,13 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { getCollection, listRecords } from '../core/collections';
 import type { CallerContext } from '../core/context';
-import { loadCompany } from '../core/loadRecords';
-import { findClosedMonths } from '../timesheets/closedMonths';
+import { loadRecordBatch, type RecordBatch } from '../core/loadRecordBatch';
+import { listPayrollPeriodIds, selectClosedMonths } from '../timesheets/closedMonths';
 
 const MAX_SHIFT_DURATION_MS = DAY_MS;
 
 /** Covers the shift that ended last, the current one and the next. */
 const MAX_SHIFTS_PER_TAP = 3;
-
-type RecordName = 'activities' | 'centers' | 'clockEvents' | 'rejectedClockEvents' | 'workDays';
-
-/** Returns the records that exist among `ids`. */
-async function loadByIds<Name extends RecordName>(
-  { db }: CallerContext,
-  collectionName: Name,
-  ids: (string | null | undefined)[],
-  transaction?: Transaction,
-): Promise<CollectionRecords[Name][]> {
-  const collection = getCollection(db, collectionName);
-  const references = [...new Set(ids)].flatMap((id) => (id ? collection.doc(id) : []));
-  const snapshots = await (transaction && references.length > 0
-    ? transaction.getAll(...references)
-    : Promise.all(references.map((reference) => reference.get())));
-  return snapshots.map((snapshot) => snapshot.data()).filter((record) => record !== undefined);
-}
 
 async function loadShifts({ db, caller }: CallerContext, taps: StampedTap[]): Promise<Shift[]> {
   const times = taps.map((tap) => tap.at);
@@ -57,14 +38,15 @@ async function loadShifts({ db, caller }: CallerContext, taps: StampedTap[]): Pr
 
 /** Reads all of the company's centers only when the highest-ranked one cannot be used. */
 async function loadCenters(
-  context: CallerContext,
+  { db, caller: { companyId } }: CallerContext,
   settings: Omit<ClockSettings, 'centers' | 'activities'>,
   clockIns: StampedTap[],
+  chosenCenters: Center[],
 ): Promise<Center[]> {
-  const { companyId } = context.caller;
   const rankedIds = clockIns.map((tap) => rankClockInCenterIds(settings, tap)[0]);
-  const chosenIds = clockIns.map((tap) => tap.centerId);
-  const centers = (await loadByIds(context, 'centers', [...rankedIds, ...chosenIds])).filter(
+  const unreadIds = rankedIds.filter((id) => !clockIns.some((tap) => tap.centerId === id));
+  const batch = await loadRecordBatch(db, { centers: unreadIds });
+  const centers = [...chosenCenters, ...batch('centers')].filter(
     (center) => center.companyId === companyId,
   );
   const isSufficient = clockIns.every((tap, index) =>
@@ -73,8 +55,7 @@ async function loadCenters(
       : tap.fix === null,
   );
   if (isSufficient) return centers;
-  const query = getCollection(context.db, 'centers').where('companyId', '==', companyId);
-  return listRecords(await query.get());
+  return listRecords(await getCollection(db, 'centers').where('companyId', '==', companyId).get());
 }
 
 /** Reads outside the transaction, so that a company's clock-ins take no lock on shared settings. */
@@ -82,75 +63,80 @@ export async function loadClockSettings(
   context: CallerContext,
   taps: StampedTap[],
 ): Promise<ClockSettings> {
-  const { caller: employee } = context;
+  const { db, caller: employee } = context;
   const clockIns = taps.filter((tap) => tap.type === 'in');
-  const activityIds = clockIns.map((tap) => tap.activityId);
-  const [company, shifts, activities] = await Promise.all([
-    loadCompany(context, employee.companyId),
+  const [shifts, batch] = await Promise.all([
     loadShifts(context, taps),
-    loadByIds(context, 'activities', activityIds),
+    loadRecordBatch(db, {
+      companies: [employee.companyId],
+      centers: clockIns.map((tap) => tap.centerId),
+      activities: clockIns.map((tap) => tap.activityId),
+    }),
   ]);
+  const [company] = batch('companies');
+  if (!company) throw new ViolationError('not_found', { collectionName: 'companies' });
   return {
     company,
     employee,
     shifts,
-    centers: await loadCenters(context, { company, employee, shifts }, clockIns),
-    activities: activities.filter((activity) => activity.companyId === employee.companyId),
+    centers: await loadCenters(context, { company, employee, shifts }, clockIns, batch('centers')),
+    activities: batch('activities').filter((activity) => activity.companyId === company.id),
   };
 }
 
-async function loadStoredResults(
-  context: CallerContext,
-  transaction: Transaction,
-  taps: StampedTap[],
-): Promise<ClockResult[]> {
-  const ids = taps.map((tap) => tap.id);
-  const [events, rejectedEvents] = await Promise.all([
-    loadByIds(context, 'clockEvents', ids, transaction),
-    loadByIds(context, 'rejectedClockEvents', ids, transaction),
-  ]);
-  if ([...events, ...rejectedEvents].some((event) => event.employeeId !== context.caller.id)) {
+function listStoredResults(batch: RecordBatch, employeeId: string): ClockResult[] {
+  const results = [
+    ...batch('clockEvents').map((event) => ({ status: 'stored', event }) as const),
+    ...batch('rejectedClockEvents').map(
+      (event) => ({ status: 'rejected', event, isRetained: true }) as const,
+    ),
+  ];
+  if (results.some(({ event }) => event.employeeId !== employeeId)) {
     throw new ViolationError('forbidden');
   }
-  return [
-    ...events.map((event) => ({ status: 'stored', event }) as const),
-    ...rejectedEvents.map((event) => ({ status: 'rejected', event, isRetained: true }) as const),
-  ];
-}
-
-/** Returns every work date that decideClockEvents can assign to one of `taps`. */
-function listCandidateDates(
-  { shifts, company: { timezone } }: ClockSettings,
-  state: ClockState | null,
-  storedResults: ClockResult[],
-  taps: StampedTap[],
-): string[] {
-  const continuesSession = taps.some((tap) => tap.type !== 'in');
-  return [
-    ...taps.map(({ at }) => resolveWorkDate({ at, shifts, timezone }).date),
-    ...(continuesSession && state?.openSession ? [state.openSession.workDate] : []),
-    ...storedResults.flatMap(({ status, event }) => (status === 'rejected' ? event.workDate : [])),
-  ];
+  return results;
 }
 
 export async function loadClockRecords(
-  context: CallerContext,
+  { db, caller: { id: employeeId, companyId } }: CallerContext,
   transaction: Transaction,
   settings: ClockSettings,
   taps: StampedTap[],
 ): Promise<ClockRecords> {
-  const { id: employeeId, companyId } = context.caller;
-  const [stateSnapshot, storedResults] = await Promise.all([
-    transaction.get(getCollection(context.db, 'clockStates').doc(employeeId)),
-    loadStoredResults(context, transaction, taps),
-  ]);
-  const state = stateSnapshot.data() ?? null;
+  const listDateRecordIds = (dates: string[]) => ({
+    workDays: dates.map((date) => getWorkDayId(employeeId, date)),
+    payrollPeriods: listPayrollPeriodIds({ companyId, dates }),
+  });
+  const { shifts, company } = settings;
+  const tapIds = taps.map((tap) => tap.id);
+  const tapDates = taps.map(
+    ({ at }) => resolveWorkDate({ at, shifts, timezone: company.timezone }).date,
+  );
+  const batch = await loadRecordBatch(
+    db,
+    {
+      clockStates: [employeeId],
+      clockEvents: tapIds,
+      rejectedClockEvents: tapIds,
+      ...listDateRecordIds(tapDates),
+    },
+    transaction,
+  );
+  const [state = null] = batch('clockStates');
+  const storedResults = listStoredResults(batch, employeeId);
 
-  const dates = listCandidateDates(settings, state, storedResults, taps);
-  const workDayIds = dates.map((date) => getWorkDayId(employeeId, date));
-  const [workDays, closedMonths] = await Promise.all([
-    loadByIds(context, 'workDays', workDayIds, transaction),
-    findClosedMonths(context, transaction, { companyId, dates }),
+  // A tap that continues a session belongs to that session's date, which can differ from its own.
+  const continuesSession = taps.some((tap) => tap.type !== 'in');
+  const sessionDates = [
+    ...(continuesSession && state?.openSession ? [state.openSession.workDate] : []),
+    ...storedResults.flatMap(({ status, event }) => (status === 'rejected' ? event.workDate : [])),
+  ].filter((date) => !tapDates.includes(date));
+  const sessionBatch = await loadRecordBatch(db, listDateRecordIds(sessionDates), transaction);
+
+  const workDays = [...batch('workDays'), ...sessionBatch('workDays')];
+  const closedMonths = selectClosedMonths([
+    ...batch('payrollPeriods'),
+    ...sessionBatch('payrollPeriods'),
   ]);
   return { ...settings, state, workDays, closedMonths, storedResults };
 }

@@ -1,31 +1,36 @@
 import { getDateMonth } from '@larkshift/domain/time/calendarDates';
-import { getPayrollPeriodId } from '@larkshift/domain/timesheets/payrollPeriod';
+import { getPayrollPeriodId, type PayrollPeriod } from '@larkshift/domain/timesheets/payrollPeriod';
 import { ViolationError } from '@larkshift/domain/violations/violation';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { loadRecordBatch } from '../core/loadRecordBatch';
 
 interface MonthLookup {
   companyId: string;
   dates: string[];
 }
 
+export function listPayrollPeriodIds({ companyId, dates }: MonthLookup): string[] {
+  return dates.map((date) => getPayrollPeriodId(companyId, getDateMonth(date)));
+}
+
+export function selectClosedMonths(periods: PayrollPeriod[]): string[] {
+  return periods.filter((period) => period.status !== 'open').map((period) => period.month);
+}
+
 /** Reads inside `transaction`, which serializes the caller's change against month close. */
 export async function findClosedMonths(
   { db }: ServerContext,
   transaction: Transaction,
-  { companyId, dates }: MonthLookup,
+  lookup: MonthLookup,
 ): Promise<string[]> {
-  const references = [...new Set(dates.map(getDateMonth))].map((month) =>
-    getCollection(db, 'payrollPeriods').doc(getPayrollPeriodId(companyId, month)),
+  const batch = await loadRecordBatch(
+    db,
+    { payrollPeriods: listPayrollPeriodIds(lookup) },
+    transaction,
   );
-  if (references.length === 0) return [];
-  const snapshots = await transaction.getAll(...references);
-  return snapshots
-    .flatMap((snapshot) => snapshot.data() ?? [])
-    .filter((period) => period.status !== 'open')
-    .map((period) => period.month);
+  return selectClosedMonths(batch('payrollPeriods'));
 }
 
 export async function assertMonthsOpen(

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@larkshift/domain/time/durations';
-import { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
+import { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
 import {
   createTestActivity,
@@ -16,7 +16,8 @@ import { sendClockEvents } from '../../support/recordClockDay';
 import { runCallable } from '../../support/serverRecords';
 
 const READ_METHODS = [
-  [DocumentReference, 'get'],
+  // DocumentReference.get calls this.
+  [Firestore, 'getAll'],
   [Query, 'get'],
   [Transaction, 'get'],
   [Transaction, 'getAll'],
