@@ -55,7 +55,7 @@ module.exports = defineConfig([
     '**/.expo',
     '**/android',
     '**/ios',
-    'dev/preview/public',
+    'dev/preview/dist',
   ]),
   expoConfig,
   {

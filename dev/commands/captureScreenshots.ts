@@ -14,7 +14,7 @@ const OUTPUT_DIRECTORY = 'screenshots';
 runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { quick: { type: 'boolean', default: false } },
+    options: { quick: { type: 'boolean', default: false }, scale: { type: 'string', default: '1' } },
   });
   const scenarios = await loadScenarios(new RegExp(positionals[0] ?? ''));
   const browser = await launchBrowser();
@@ -27,6 +27,7 @@ runCommand(async () => {
     previewUrl,
     outputDirectory: OUTPUT_DIRECTORY,
     isQuick: values.quick,
+    deviceScaleFactor: Number(values.scale),
   });
 
   console.log(`Captured ${scenarios.length} scenarios in ${OUTPUT_DIRECTORY}/.`);

@@ -28,13 +28,14 @@ const VARIANTS = {
 /** Longer than the app's wait for a first snapshot or for a callable. */
 const QUERY_TIMEOUT_MS = 301_000;
 const SETTLE_DELAY_MS = 600;
-const CONCURRENCY = 4;
+const CONCURRENCY = 5;
 
 export interface CaptureOptions {
   previewUrl: string;
   outputDirectory: string;
   /** Captures English only, and no query states. */
   isQuick: boolean;
+  deviceScaleFactor: number;
 }
 
 const translations = createInstance();
@@ -78,7 +79,7 @@ async function createSignedInState(browser: Browser, previewUrl: string, login: 
 export async function captureScenarios(
   browser: Browser,
   scenarios: Scenario[],
-  { previewUrl, outputDirectory, isQuick }: CaptureOptions,
+  { previewUrl, outputDirectory, isQuick, deviceScaleFactor }: CaptureOptions,
 ): Promise<string[]> {
   const problems: string[] = [];
   const storageStates = new Map<TestLoginName | null, StorageState>();
@@ -96,6 +97,7 @@ export async function captureScenarios(
       previewUrl,
       storageState,
       settings,
+      deviceScaleFactor,
       ...VARIANTS[language],
     });
     page.setDefaultTimeout(20_000);

@@ -41,7 +41,7 @@ export async function createPreviewPage(browser: Browser, options: PageOptions):
     locale,
     viewport,
     storageState: options.storageState,
-    deviceScaleFactor: options.deviceScaleFactor ?? 2,
+    deviceScaleFactor: options.deviceScaleFactor,
     reducedMotion: 'reduce',
   });
   const settings = JSON.stringify({ emulators: 'test', showsControls: false, ...options.settings });

@@ -1,13 +1,27 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import { execa } from 'execa';
+import sirv from 'sirv';
+
 import { startTestEmulators } from '../emulators/startEmulators';
 import { assertPortsFree } from '../processes/prerequisites';
-import { startMetro } from '../processes/startMetro';
+import { EXPO_ENVIRONMENT } from '../processes/startMetro';
 
 const PREVIEW_PORT = 18082;
 
-/** Starts empty test emulators and a production build of the preview. Returns the preview's URL. */
+/** Starts empty test emulators and serves a production export of the preview. Returns its URL. */
 export async function startPreviewStack(): Promise<string> {
   await assertPortsFree([PREVIEW_PORT]);
-  await startTestEmulators();
-  await startMetro('preview', PREVIEW_PORT, ['--localhost', '--no-dev', '--minify']);
-  return `http://localhost:${PREVIEW_PORT}`;
+  await Promise.all([
+    startTestEmulators(),
+    execa('expo', ['export', '--platform', 'web'], {
+      cwd: 'dev/preview',
+      env: { ...process.env, ...EXPO_ENVIRONMENT },
+      preferLocal: true,
+    }),
+  ]);
+  const server = createServer(sirv('dev/preview/dist', { single: true }));
+  await once(server.listen(PREVIEW_PORT, '127.0.0.1'), 'listening');
+  return `http://127.0.0.1:${PREVIEW_PORT}`;
 }

@@ -24,6 +24,7 @@ export const typography = {
   detailStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   badge: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   caption: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+  tab: { fontSize: 10, lineHeight: 14, fontWeight: '500', letterSpacing: -0.1 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

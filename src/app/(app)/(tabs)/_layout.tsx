@@ -9,7 +9,7 @@ import {
   usePendingApprovalCount,
 } from '@/hooks/approvals/usePendingApprovalCount';
 import { useColors } from '@/styles/theme';
-import { spacing, typography } from '@/styles/tokens';
+import { typography } from '@/styles/tokens';
 
 const TAB_BAR_HEIGHT = 54;
 
@@ -40,11 +40,7 @@ export default function TabsLayout(): ReactNode {
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: {
-          ...typography.caption,
-          fontWeight: '500',
-          marginHorizontal: -spacing.xs,
-        },
+        tabBarLabelStyle: typography.tab,
         tabBarBadgeStyle: { backgroundColor: colors.alertFill, color: colors.onHeader },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, backgroundColor: colors.surface },
       }}
