@@ -23,7 +23,7 @@ export function RoleLinks(): ReactNode {
         />
       ) : (
         <ListRow
-          leading={<IconTile icon="grid-outline" tone="primary" />}
+          leading={<IconTile icon="stats-chart-outline" tone="primary" />}
           title={t('account.timesheets')}
           onPress={() => router.push('/team/timesheets')}
         />

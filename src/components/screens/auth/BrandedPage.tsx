@@ -30,7 +30,7 @@ export function BrandedPage({ subtitle, footnote, children }: BrandedPageProps):
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.page}
     >
-      <HeaderGradient style={[styles.header, { paddingTop: insets.top + spacing.xxxl }]}>
+      <HeaderGradient style={[styles.header, { paddingTop: insets.top + spacing.xl }]}>
         <Logo />
         <Text variant="header" color="onHeader" role="heading" style={styles.name}>
           {t('common.appName')}

@@ -89,5 +89,5 @@ export function SignInForm(): ReactNode {
 
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
-  submitButton: { marginTop: spacing.md },
+  submitButton: { marginTop: spacing.xs },
 });

@@ -78,6 +78,9 @@ export function LocationRefusalSheet({
           onPress={() => setIsChoosingCenter(true)}
         />
       )}
+      {!needsSettings && !offersCenters && (
+        <Button label={t('common.cancel')} variant="tinted" onPress={recorder.dismissRefusal} />
+      )}
       {isChoosingCenter && (
         <CenterSheet
           selection={selection}

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState, NoResults } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
@@ -69,7 +68,7 @@ export function EmployeeList({ initialGroup }: { initialGroup: EmployeeGroup }):
       getKey={({ id }) => id}
       renderRow={(employee) => <EmployeeRow employee={employee} />}
       header={header}
-      empty={<Card>{isSearching ? <NoResults /> : emptyGroup}</Card>}
+      empty={isSearching ? <NoResults /> : emptyGroup}
       onEndReached={result.loadMore}
     />
   );

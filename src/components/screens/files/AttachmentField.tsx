@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from '@/components/ui/FieldError';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import type { LocalFile } from '@/ports/files';
+import { spacing } from '@/styles/tokens';
 
 import { AttachmentSourceSheet } from './AttachmentSourceSheet';
 import { SelectedFileRow } from './SelectedFileRow';
@@ -40,10 +41,14 @@ export function AttachmentField({
           />
         )}
       </Section>
-      <FieldError message={error} />
+      <View style={styles.error}>
+        <FieldError message={error} />
+      </View>
       {isSheetOpen && (
         <AttachmentSourceSheet onSelect={onChange} onClose={() => setIsSheetOpen(false)} />
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ error: { paddingHorizontal: spacing.xs } });

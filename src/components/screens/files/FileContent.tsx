@@ -33,7 +33,11 @@ export function FileContent({ file, label }: { file: LocalFile; label: string })
     );
   }
   if (file.mimeType.startsWith('image/')) {
-    return <ZoomableImage uri={file.uri} label={label} onError={() => setProblem('damaged')} />;
+    return (
+      <View style={styles.pages}>
+        <ZoomableImage uri={file.uri} label={label} onError={() => setProblem('damaged')} />
+      </View>
+    );
   }
   return (
     <View style={styles.pages}>

@@ -40,7 +40,11 @@ export function MessageBubble({
             {body}
           </Text>
         )}
-        {attachment && <View style={styles.attachment}>{attachment}</View>}
+        {attachment && (
+          <View style={[styles.attachment, isOutgoing && styles.outgoingAttachment]}>
+            {attachment}
+          </View>
+        )}
       </View>
       {caption !== null && (
         <Text variant="detail" color="muted" style={styles.caption}>
@@ -65,8 +69,10 @@ const useStyles = createStyles((colors) => ({
   body: { paddingHorizontal: 10, paddingVertical: 6 },
   attachment: {
     overflow: 'hidden',
-    borderRadius: radius.control,
-    backgroundColor: colors.background,
+    margin: spacing.xs,
+    borderRadius: radius.tile,
+    backgroundColor: colors.mutedSoft,
   },
+  outgoingAttachment: { backgroundColor: colors.surface },
   caption: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 }));

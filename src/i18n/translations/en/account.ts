@@ -38,7 +38,7 @@ export const account = {
   lock: {
     prompt: 'Unlock Larkshift',
     greeting: 'Locked for {{name}}',
-    footnote: 'The password needs a connection.',
+    footnote: 'You need a connection to use your password.',
     notRecognized: 'That didn’t unlock the app. Try again, or use your password.',
     unlockWithPassword: 'Unlock with password',
     unlockWith: {

@@ -72,7 +72,7 @@ export const company = {
     remove: 'Remove work center',
     removeTitle: 'Remove {{name}}?',
     removeMessage:
-      'If it has people, shifts, holidays or clock entries, it is archived: they keep it, and it can’t be chosen again. Otherwise it is deleted.',
+      'If it has people, shifts, holidays or clock entries, it is archived and can’t be chosen again, and those records are kept. Otherwise it is deleted.',
     removeConfirm: 'Remove',
     outcomes: { archived: '{{name}} was archived', deleted: '{{name}} was deleted' },
     restore: 'Restore',

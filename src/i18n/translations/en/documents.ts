@@ -27,7 +27,7 @@ export const documents = {
     action: 'Withdraw',
     title: 'Withdraw this document?',
     message:
-      '“{{title}}” will be deleted, and will leave {{name}}’s phone the next time it connects.',
+      '“{{title}}” will be deleted, and removed from {{name}}’s phone the next time it connects.',
     openedWarning: 'It was already opened, so a copy may have been saved or shared.',
     confirm: 'Withdraw document',
     success: 'Document withdrawn',

@@ -63,11 +63,11 @@ export const account: typeof en.account = {
       'Llegan aunque la app esté cerrada y respetan tus permisos aprobados. Los cambios de turno se aplican la próxima vez que abras la app.',
     settings: {
       shift_start: {
-        label: 'Antes de empezar el turno',
+        label: 'Antes del turno',
         description: '{{minutes}} minutos antes, si no has fichado la entrada',
       },
       shift_end: {
-        label: 'Al terminar el turno',
+        label: 'Después del turno',
         description: '{{minutes}} minutos después, si no has fichado la salida',
       },
     },

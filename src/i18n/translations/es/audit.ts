@@ -4,7 +4,7 @@ export const audit: typeof en.audit = {
   title: 'Registro de actividad',
   emptyTitle: 'Aún no hay nada',
   emptyMessage:
-    'Aquí aparecen los cambios de RR. HH. y las decisiones sobre solicitudes, con su autor y su fecha.',
+    'Aquí aparecen los cambios de RR.\u00a0HH. y las decisiones sobre solicitudes, con su autor y su fecha.',
   byline: 'Por {{name}} · {{time}}',
   change: '{{label}}: de {{before}} a {{after}}',
   actor: 'Quién',

@@ -21,7 +21,7 @@ export const clock: typeof en.clock = {
   },
   center: 'Centro de trabajo',
   activity: 'Actividad',
-  needsLocation: 'Comprueba tu ubicación',
+  needsLocation: 'Requiere ubicación',
   actions: {
     in: 'Fichar entrada',
     break_start: 'Hacer pausa',
@@ -75,7 +75,7 @@ export const clock: typeof en.clock = {
     inside: 'En el centro de trabajo',
     outside: 'Fuera del centro (a {{distanceM, number}} m)',
     outsideMessage:
-      'Para fichar tienes que estar a menos de {{radiusM, number}} m de {{centerName}}. No se ha registrado nada.',
+      'Para fichar tienes que estar a menos de {{radiusM, number}}\u00a0m de {{centerName}}. No se ha registrado nada.',
     missing: 'Ubicación no disponible',
     meters: '{{distanceM, number}} m',
     you: 'Tú',

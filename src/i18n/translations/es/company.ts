@@ -6,7 +6,7 @@ export const company: typeof en.company = {
     title: 'Ajustes',
     companySection: 'Empresa',
     edit: 'Editar',
-    name: 'Nombre de la empresa',
+    name: 'Nombre',
     code: 'Código de empresa',
     timezone: 'Zona horaria',
     timezoneHint: 'Todas las fechas y horas usan esta zona, esté donde esté el teléfono.',
@@ -74,7 +74,7 @@ export const company: typeof en.company = {
     remove: 'Quitar centro',
     removeTitle: '¿Quitar {{name}}?',
     removeMessage:
-      'Si tiene personas, turnos, festivos o fichajes, se archiva: lo conservan y ya no se podrá elegir. Si no, se elimina.',
+      'Si tiene personas, turnos, festivos o fichajes, se archiva con sus datos y ya no se podrá elegir. Si no, se elimina.',
     removeConfirm: 'Quitar',
     outcomes: { archived: 'Se ha archivado {{name}}', deleted: 'Se ha eliminado {{name}}' },
     restore: 'Restaurar',

@@ -2,7 +2,7 @@ import type * as en from '../en/documents';
 
 export const documents: typeof en.documents = {
   types: { payslip: 'Nómina', contract: 'Contrato', certificate: 'Certificado', other: 'Otro' },
-  subtitle: 'De RR. HH.',
+  subtitle: 'De RR.\u00a0HH.',
   newCount_one: '{{count, number}} nuevo',
   newCount_other: '{{count, number}} nuevos',
   new: 'Nuevo',
@@ -12,7 +12,7 @@ export const documents: typeof en.documents = {
   payslipTitle: 'Nómina de {{monthName}}',
   empty: {
     title: 'Aún no hay documentos.',
-    message: 'Tus nóminas, contratos y certificados aparecerán aquí cuando RR. HH. los envíe.',
+    message: 'Tus nóminas, contratos y certificados aparecerán aquí cuando RR.\u00a0HH. los envíe.',
   },
   company: {
     employee: 'Persona',
@@ -37,7 +37,7 @@ export const documents: typeof en.documents = {
     title: 'Subir documento',
     month: 'Mes',
     documentTitle: 'Título',
-    privacy: 'Solo esta persona y RR. HH. pueden abrirlo. Recibirá una notificación.',
+    privacy: 'Solo esta persona y RR.\u00a0HH. pueden abrirlo. Recibirá una notificación.',
     submit: 'Enviar documento',
     success: 'Documento enviado',
     duplicate: 'Esta persona ya tiene este documento',
@@ -50,7 +50,7 @@ export const documents: typeof en.documents = {
     fileSummary_other: '{{count, number}} PDF · {{size}}',
     emptyTitle: 'Elige las nóminas del mes',
     emptyMessage:
-      'Cada PDF va al número de empleado que figura en su nombre, como E-0142_2026-12.pdf. Podrás revisarlo todo antes de enviar.',
+      'Un archivo como E-0142_2026-12.pdf va a la persona con ese número de empleado. Podrás revisarlo todo antes de enviar.',
     matchCount_one: '{{count, number}} archivo tiene destinatario.',
     matchCount_other: '{{count, number}} archivos tienen destinatario.',
     sentCount_one: 'Se ha enviado {{count, number}} nómina.',

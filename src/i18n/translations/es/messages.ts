@@ -4,7 +4,7 @@ export const messages: typeof en.messages = {
   title: 'Mensajes',
   hr: 'RR. HH.',
   messageHr: 'Escribir a RR. HH.',
-  writeMessage: 'Escribe un mensaje',
+  writeMessage: 'Escribir un mensaje',
   send: 'Enviar',
   attach: 'Adjuntar un archivo',
   sending: 'Enviando…',
@@ -23,8 +23,8 @@ export const messages: typeof en.messages = {
   },
   empty: {
     title: 'Aún no hay mensajes.',
-    employee: 'Pregunta por tu nómina, tu contrato o tus días libres. Solo lo lee RR. HH.',
-    hr: 'Escribe el primer mensaje. Solo lo leen esta persona y RR. HH.',
-    inbox: 'Cuando alguien escriba a RR. HH., verás aquí la conversación.',
+    employee: 'Pregunta por tu nómina, tu contrato o tus días libres. Solo lo lee RR.\u00a0HH.',
+    hr: 'Escribe el primer mensaje. Solo lo leen esta persona y RR.\u00a0HH.',
+    inbox: 'Cuando alguien escriba a RR.\u00a0HH., verás aquí la conversación.',
   },
 };

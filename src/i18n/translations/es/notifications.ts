@@ -36,7 +36,7 @@ export const notifications: typeof en.notifications = {
   },
   shiftChanges: {
     added: 'Tienes turnos nuevos a partir del {{startDate, date}}.',
-    edited: 'Revisa tu horario a partir del {{startDate, date}}.',
+    edited: 'Revísalos a partir del {{startDate, date}}.',
     removed: 'Se han quitado turnos a partir del {{startDate, date}}.',
   },
   prompt: {
