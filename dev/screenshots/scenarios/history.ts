@@ -14,7 +14,9 @@ async function openFlaggedDay(page: Page, translate: Translate, flag: string): P
   );
   if (!isInCurrentMonth) await showPreviousMonth(page, translate);
   await row.click();
-  await page.getByRole('heading', { name: translate('history.day.entries') }).waitFor();
+  await page
+    .getByRole('heading', { name: translate('history.day.entries'), exact: true })
+    .waitFor();
 }
 
 function showPreviousMonth(page: Page, translate: Translate): Promise<void> {
@@ -57,7 +59,7 @@ export const scenarios: Scenario[] = [
     prepare: async (page, translate) => {
       await openFlaggedDay(page, translate, 'corrected');
       await page
-        .getByRole('heading', { name: translate('history.day.corrections') })
+        .getByRole('heading', { name: translate('history.day.corrections'), exact: true })
         .evaluate((heading) => heading.scrollIntoView());
     },
   },

@@ -77,6 +77,6 @@ export function PresenceCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', gap: spacing.xs },
-  count: { flex: 1 },
+  counts: { flexDirection: 'row', gap: spacing.sm },
+  count: { flexGrow: 1, flexShrink: 1 },
 });

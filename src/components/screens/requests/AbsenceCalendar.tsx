@@ -45,7 +45,7 @@ export function AbsenceCalendar(): ReactNode {
 
   const approvedMark: CalendarMark = { tone: 'success', label: t('requests.status.approved') };
   const pendingMark: CalendarMark = { tone: 'warning', label: t('requests.status.pending') };
-  const holidayMark: CalendarMark = { tone: 'info', label: t('requests.calendar.holiday') };
+  const holidayMark: CalendarMark = { tone: 'muted', label: t('requests.calendar.holiday') };
   const marksByDate: Record<string, CalendarMark[]> = {};
   for (const { date, name } of result.data?.holidays ?? []) {
     (marksByDate[date] ??= []).push({ ...holidayMark, label: name });

@@ -22,15 +22,15 @@ export function RequestRow({ request, showsEmployee = false }: RequestRowProps):
   const summary = useRequestSummary(request, 'short');
   const category = t(`common.categories.${request.category}`);
   const title = showsEmployee ? request.employeeName : category;
-  const subtitle = showsEmployee ? `${category} · ${summary}` : summary;
+  const description = showsEmployee ? `${category} · ${summary}` : summary;
   return (
     <ListRow
       leading={<IconTile {...CATEGORY_APPEARANCE[request.category]} />}
       title={title}
-      subtitle={subtitle}
+      subtitle={showsEmployee ? `${category}\n${summary}` : summary}
       trailing={<RequestStatusBadge status={request.status} />}
       showsChevron={false}
-      accessibilityLabel={[title, subtitle, t(`requests.status.${request.status}`)].join(', ')}
+      accessibilityLabel={[title, description, t(`requests.status.${request.status}`)].join(', ')}
       onPress={() => openRequest(request)}
     />
   );

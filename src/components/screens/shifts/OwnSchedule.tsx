@@ -53,6 +53,7 @@ export function OwnSchedule({ linkedDate, teamSwitch }: OwnScheduleProps): React
       {view === 'list' ? (
         <ScheduleDayList
           result={upcoming}
+          firstDate={today}
           header={
             <>
               <Card>{viewToggle}</Card>

@@ -12,6 +12,8 @@ import { ScheduleDayRows } from './ScheduleDayRows';
 
 interface ScheduleDayListProps {
   result: QueryResult<ScheduleDay[]>;
+  /** The date where the list starts. Its week is titled from this date, to match the total. */
+  firstDate?: string;
   header: ReactNode;
   empty: ReactNode;
   onEndReached?: () => void;
@@ -21,6 +23,7 @@ interface ScheduleDayListProps {
 function groupByWeek(
   days: ScheduleDay[],
   { firstWeekday, formatDateRange }: Formatters,
+  firstDate: string | undefined,
 ): ListSection<ScheduleDay>[] {
   const weeks = new Map<string, ScheduleDay[]>();
   for (const day of days) {
@@ -29,9 +32,14 @@ function groupByWeek(
   }
   return [...weeks].map(([startDate, items]) => {
     const minutes = sumScheduledMinutes(items);
+    const week = getWeekRange(startDate, firstWeekday);
+    const isPartialWeek =
+      firstDate !== undefined &&
+      startDate < firstDate &&
+      items.every(({ date }) => date >= firstDate);
     return {
       key: startDate,
-      title: formatDateRange(getWeekRange(startDate, firstWeekday), 'long'),
+      title: formatDateRange(isPartialWeek ? { ...week, startDate: firstDate } : week, 'long'),
       detail: minutes > 0 ? formatDuration(minutes) : undefined,
       items,
     };
@@ -41,13 +49,14 @@ function groupByWeek(
 /** One person's days, grouped by week with the scheduled time of the listed days. */
 export function ScheduleDayList({
   result,
+  firstDate,
   onPressShift,
   ...listProps
 }: ScheduleDayListProps): ReactNode {
   const formatters = useFormatters();
   return (
     <GroupedList
-      result={mapQueryResult(result, (days) => groupByWeek(days, formatters))}
+      result={mapQueryResult(result, (days) => groupByWeek(days, formatters, firstDate))}
       getKey={({ date }) => date}
       renderRow={(day) => <ScheduleDayRows day={day} onPressShift={onPressShift} />}
       {...listProps}

@@ -2,11 +2,12 @@ import type { CloseBlockerList } from '@larkshift/domain/timesheets/contracts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { BadgeRow } from '@/components/screens/history/BadgeRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/time/useFormatters';
 
 export type NamedBlocker = CloseBlockerList['blockers'][number];
@@ -24,16 +25,15 @@ export function BlockerRow({ blocker }: { blocker: NamedBlocker }): ReactNode {
     <ListRow
       leading={<Avatar fullName={fullName} />}
       title={fullName}
-      subtitle={dateText}
-      trailing={
-        <View style={styles.badge}>
-          <Badge label={label} tone={type === 'missing_clock_out' ? 'danger' : 'warning'} />
-        </View>
-      }
       accessibilityLabel={`${fullName}, ${dateText}, ${label}`}
       onPress={() => router.push(path)}
-    />
+    >
+      <BadgeRow>
+        <Text variant="detail" color="muted">
+          {dateText}
+        </Text>
+        <Badge label={label} tone={type === 'missing_clock_out' ? 'danger' : 'warning'} />
+      </BadgeRow>
+    </ListRow>
   );
 }
-
-const styles = StyleSheet.create({ badge: { maxWidth: '44%' } });

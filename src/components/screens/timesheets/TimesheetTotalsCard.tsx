@@ -92,7 +92,7 @@ export function TimesheetTotalsCard({
     <Card>
       <MonthStepper month={month} lastMonth={lastMonth} onChange={onChangeMonth} />
       {isLoading && <SkeletonBlock height={98} />}
-      {overview && <TotalFigures totals={overview.totals} />}
+      {overview && overview.totals.personCount > 0 && <TotalFigures totals={overview.totals} />}
       {overview && <Readiness {...overview} />}
     </Card>
   );

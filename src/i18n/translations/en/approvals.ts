@@ -64,7 +64,7 @@ export const approvals = {
     shortened: 'Leave shortened',
     revoke: 'Revoke leave',
     revokeTitle: 'Revoke this leave?',
-    revokeMessage: 'The whole leave of {{name}} is cancelled. This can’t be undone.',
+    revokeMessage: 'This cancels every day of {{name}}’s request. It can’t be undone.',
     revokeConfirm: 'Yes, revoke it',
     revoked: 'Leave revoked',
   },

@@ -7,7 +7,8 @@ export const holidays = {
   namePlaceholder: 'New Year’s Day',
   date: 'Date',
   scope: 'Applies to',
-  recountNotice: 'Leave that includes a holiday is counted again, and those people are told.',
+  recountNotice:
+    'Any leave that includes a holiday is recalculated, and the people affected are notified.',
   empty: {
     title: 'No holidays in {{year}}',
     message: 'Holidays aren’t taken from anyone’s vacation. Add them, or import a calendar file.',
@@ -19,7 +20,7 @@ export const holidays = {
     success: 'Holiday added',
     removeShifts_one: 'Remove that day’s shift',
     removeShifts_other: 'Remove that day’s {{count, number}} shifts',
-    removeShiftsHint: 'Everyone who loses a shift is told.',
+    removeShiftsHint: 'The people affected are notified.',
   },
   edit: {
     title: 'Holiday',
@@ -27,7 +28,7 @@ export const holidays = {
     remove: 'Remove holiday',
     removeTitle: 'Remove {{name}}?',
     removeMessage:
-      '{{date, date}} becomes an ordinary day. Leave that includes it is counted again, and those people are told.',
+      '{{date, date}} becomes an ordinary day. Any leave that includes it is recalculated, and the people affected are notified.',
     removeConfirm: 'Remove',
     removed: 'Holiday removed',
   },

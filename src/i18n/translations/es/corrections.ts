@@ -15,7 +15,7 @@ export const corrections: typeof en.corrections = {
   corrected: 'Cómo debería quedar',
   date: 'Fecha',
   start: 'Inicio',
-  startsOn: 'Empieza el',
+  startsOn: 'Día de inicio',
   end: 'Fin',
   nextDay: 'Día siguiente',
   previousDay: 'Día anterior',
@@ -29,12 +29,11 @@ export const corrections: typeof en.corrections = {
   voidOwn: 'No trabajé',
   reason: 'Motivo',
   reasonPlaceholder: '¿Qué ocurrió?',
-  result:
-    'Una vez aprobada, este día contará {{minutes, duration}}. Tus fichajes originales se conservan.',
+  result: 'Si se aprueba, contará {{minutes, duration}}. Tus fichajes originales se conservan.',
   resultOnBehalf: 'Este día contará {{minutes, duration}}. Los fichajes originales se conservan.',
   comparison: {
-    recorded: 'Registrado',
-    requested: 'Solicitado',
+    recorded: 'Fichado',
+    requested: 'Pedido',
     unavailable: 'No se han cargado las horas registradas.',
   },
 };

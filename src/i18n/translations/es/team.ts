@@ -15,7 +15,7 @@ export const team: typeof en.team = {
   workingNow: '{{workingCount}} de {{memberCount}} trabajando',
   workingOnPage: '{{workingCount}} trabajando en esta página',
   startsAt: 'Entra {{time}}',
-  clockedInAt: 'Entrada: {{time}}',
+  clockedInAt: 'Entró {{time}}',
   until: 'hasta el {{date, date}}',
   presenceTitle: 'Ahora mismo',
   presence: {
