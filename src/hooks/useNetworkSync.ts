@@ -10,10 +10,15 @@ export function useNetworkSync(): void {
   const { backend, connectivity } = useDependencies();
 
   useEffect(() => {
+    let isNetworkEnabled = true;
     const applyConnectivity = (): void => {
-      onlineManager.setOnline(connectivity.isOnline());
+      const isOnline = connectivity.isOnline();
+      onlineManager.setOnline(isOnline);
+      // enableNetwork on an enabled client opens a second stream, which stalls or breaks the client.
+      if (isOnline === isNetworkEnabled) return;
+      isNetworkEnabled = isOnline;
       // Enabling the network resets Firestore's reconnect backoff, which grows to 60 s.
-      void (connectivity.isOnline() ? enableNetwork(backend.db) : disableNetwork(backend.db));
+      void (isOnline ? enableNetwork(backend.db) : disableNetwork(backend.db));
     };
     applyConnectivity();
     return connectivity.subscribe(applyConnectivity);
