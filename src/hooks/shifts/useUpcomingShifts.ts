@@ -13,7 +13,8 @@ import { useToday } from '../time/useCurrentTime';
 /** A night shift's clock-in window, and an unsent event, can reach back this far. */
 export const PAST_DAY_COUNT = 2;
 
-export const MAX_UPCOMING_SHIFT_COUNT = 90;
+/** About nine weeks. Each launch reads them all, so this bounds its cost. */
+export const MAX_UPCOMING_SHIFT_COUNT = 45;
 
 /** The user's next shifts from PAST_DAY_COUNT days ago, earliest first. Saved for offline use. */
 export function useUpcomingShifts(): QueryResult<Shift[]> {
