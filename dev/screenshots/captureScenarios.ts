@@ -58,7 +58,7 @@ async function waitUntilLoaded(page: Page): Promise<void> {
 async function captureColorSchemes(page: Page, filePrefix: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(200);
+    await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.screenshot({ path: `${filePrefix}-${colorScheme}.png` });
   }
 }

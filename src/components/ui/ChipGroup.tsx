@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '@/styles/theme';
 import { MIN_TARGET_SIZE, radius, spacing } from '@/styles/tokens';
@@ -17,8 +17,16 @@ interface ChipGroupProps<Value> {
 /** A single choice that scrolls sideways, across the screen's gutters. */
 export function ChipGroup<Value>({ options, value, onChange }: ChipGroupProps<Value>): ReactNode {
   const styles = useStyles();
+  const screenWidth = useWindowDimensions().width;
+  const scrollViewRef = useRef<ScrollView>(null);
+  // A chip that is selected from the start, as by a link, may lie beyond the screen's edge.
+  const revealChip = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    const x = layout.x + layout.width + spacing.xxxl - screenWidth;
+    if (x > 0) scrollViewRef.current?.scrollTo({ x, animated: false });
+  };
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
@@ -35,6 +43,7 @@ export function ChipGroup<Value>({ options, value, onChange }: ChipGroupProps<Va
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={isSelected ? revealChip : undefined}
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selected]}>

@@ -1,5 +1,7 @@
+import { getDateYear } from '@larkshift/domain/time/calendarDates';
 import { type ReactNode, useState } from 'react';
 
+import { useToday } from '@/hooks/time/useCurrentTime';
 import { useFormatters } from '@/hooks/time/useFormatters';
 import { useDependencies } from '@/hooks/useDependencies';
 
@@ -17,11 +19,16 @@ export function DateTimeButton({ mode, label, value, onChange }: DateTimeButtonP
   const { DateTimePicker } = useDependencies();
   const { formatDate, formatTimeOfDay } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
+  const isThisYear = getDateYear(value) === getDateYear(useToday());
   return (
     <>
       <ValueButton
         label={label}
-        value={mode === 'date' ? formatDate(value, 'medium') : formatTimeOfDay(value)}
+        value={
+          mode === 'date'
+            ? formatDate(value, isThisYear ? 'medium' : 'shortWithYear')
+            : formatTimeOfDay(value)
+        }
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

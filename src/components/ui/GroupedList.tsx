@@ -6,6 +6,7 @@ import type { QueryResult } from '@/hooks/queries/queryResult';
 import { createStyles } from '@/styles/theme';
 import { radius, spacing } from '@/styles/tokens';
 
+import { HeaderOverlap } from './HeaderOverlap';
 import { QueryView } from './QueryView';
 import { RowDivider, SectionHeader } from './Section';
 
@@ -74,7 +75,14 @@ export function GroupedList<Item>({
           </View>
         )
       }
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListHeaderComponent={
+        header ? (
+          <View style={styles.header}>
+            <HeaderOverlap />
+            {header}
+          </View>
+        ) : null
+      }
       ListEmptyComponent={
         <QueryView result={result} skeleton={skeleton}>
           {() => empty}

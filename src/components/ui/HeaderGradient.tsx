@@ -16,12 +16,7 @@ export function HeaderGradient({ style, children }: HeaderGradientProps): ReactN
   const colors = useColors();
   const isFocused = useIsFocused();
   return (
-    <LinearGradient
-      colors={[colors.headerStart, colors.headerEnd]}
-      start={{ x: 0.3, y: 0 }}
-      end={{ x: 0.7, y: 1 }}
-      style={style}
-    >
+    <LinearGradient colors={[colors.headerStart, colors.headerEnd]} style={style}>
       {isFocused && <StatusBar style="light" />}
       {children}
     </LinearGradient>

@@ -85,6 +85,8 @@ const useStyles = createStyles((colors) => ({
   sheet: {
     maxHeight: '88%',
     overflow: 'hidden',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.switchTrack,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,

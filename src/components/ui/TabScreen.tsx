@@ -5,10 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/styles/tokens';
 
 import { HeaderGradient } from './HeaderGradient';
+import { HasBlueHeaderContext } from './HeaderOverlap';
 import { OfflineNotice } from './OfflineNotice';
 import { Text } from './Text';
-
-const CARD_OVERLAP = 34;
 
 interface TabScreenProps {
   title: string;
@@ -51,7 +50,9 @@ export function TabScreen({
         </View>
         {actions}
       </HeaderGradient>
-      <View style={styles.body}>{children}</View>
+      <View style={styles.body}>
+        <HasBlueHeaderContext value>{children}</HasBlueHeaderContext>
+      </View>
       {showsOfflineNotice && <OfflineNotice />}
     </View>
   );
@@ -64,8 +65,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: spacing.xl,
-    paddingBottom: CARD_OVERLAP + spacing.md,
+    paddingBottom: spacing.md,
   },
   titles: { flex: 1, minHeight: 55, justifyContent: 'center' },
-  body: { flex: 1, marginTop: -CARD_OVERLAP },
+  body: { flex: 1 },
 });

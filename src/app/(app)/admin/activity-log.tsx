@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AuditEntryRow } from '@/components/screens/audit/AuditEntryRow';
 import { AuditEntrySheet } from '@/components/screens/audit/AuditEntrySheet';
-import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
@@ -46,13 +45,11 @@ export default function ActivityLogScreen(): ReactNode {
         renderRow={(entry) => <AuditEntryRow entry={entry} onPress={() => setOpenEntry(entry)} />}
         header={<ChipGroup options={areaOptions} value={area} onChange={setArea} />}
         empty={
-          <Card>
-            <EmptyState
-              icon="reader-outline"
-              title={t('audit.emptyTitle')}
-              message={t('audit.emptyMessage')}
-            />
-          </Card>
+          <EmptyState
+            icon="reader-outline"
+            title={t('audit.emptyTitle')}
+            message={t('audit.emptyMessage')}
+          />
         }
         onEndReached={auditLog.loadMore}
       />

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { CenterRow } from '@/components/screens/company/CenterRow';
 import { RestoreCenterSheet } from '@/components/screens/company/RestoreCenterSheet';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { Screen } from '@/components/ui/Screen';
@@ -42,13 +41,11 @@ export default function CentersScreen(): ReactNode {
         getKey={({ id }) => id}
         renderRow={(center) => <CenterRow center={center} onPress={() => openCenter(center)} />}
         empty={
-          <Card>
-            <EmptyState
-              icon="business-outline"
-              title={t('company.centers.emptyTitle')}
-              message={t('company.centers.emptyMessage')}
-            />
-          </Card>
+          <EmptyState
+            icon="business-outline"
+            title={t('company.centers.emptyTitle')}
+            message={t('company.centers.emptyMessage')}
+          />
         }
       />
       {centerToRestore && (
