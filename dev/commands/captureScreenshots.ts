@@ -14,7 +14,10 @@ const OUTPUT_DIRECTORY = 'screenshots';
 runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { quick: { type: 'boolean', default: false }, scale: { type: 'string', default: '1' } },
+    options: {
+      quick: { type: 'boolean', default: false },
+      scale: { type: 'string', default: '1' },
+    },
   });
   const scenarios = await loadScenarios(new RegExp(positionals[0] ?? ''));
   const browser = await launchBrowser();

@@ -16,7 +16,11 @@ export function ThemeProviders({ children }: { children: ReactNode }): ReactNode
     const { primary, background, surface, text, border, alertFill } = colors;
     const paperColors = { primary, background, surface, onSurface: text, outlineVariant: border };
     return {
-      paperTheme: { ...paperBase, dark: isDarkMode, colors: { ...paperBase.colors, ...paperColors } },
+      paperTheme: {
+        ...paperBase,
+        dark: isDarkMode,
+        colors: { ...paperBase.colors, ...paperColors },
+      },
       navigationTheme: {
         ...(isDarkMode ? DarkTheme : DefaultTheme),
         colors: { primary, background, card: background, text, border, notification: alertFill },
