@@ -44,8 +44,9 @@ function createPhoneProject(displayName, preset, pattern, setupFilesAfterEnv = [
   };
 }
 
-const handlerSetup = ['<rootDir>/tests/support/setupHandlerProject.ts'];
-const acceptanceSetup = ['<rootDir>/tests/support/setupAcceptance.ts'];
+const transactionSetup = '<rootDir>/tests/support/setupEmulatorTransactions.ts';
+const handlerSetup = ['<rootDir>/tests/support/setupHandlerProject.ts', transactionSetup];
+const acceptanceSetup = ['<rootDir>/tests/support/setupAcceptance.ts', transactionSetup];
 
 module.exports = {
   projects: [
@@ -56,6 +57,9 @@ module.exports = {
     createPhoneProject('ios', getIOSPreset(), 'tests/acceptance', acceptanceSetup),
     createPhoneProject('android', getAndroidPreset(), 'tests/acceptance', acceptanceSetup),
   ],
+  // A query in a transaction locks its whole collection on the emulator, so concurrent test files
+  // abort each other's transactions.
+  maxWorkers: 1,
   testTimeout: 90_000,
   workerIdleMemoryLimit: '1500MB',
   // Firestore's SDK keeps timers alive after terminate().
