@@ -60,7 +60,8 @@ module.exports = {
   // A query in a transaction locks its whole collection on the emulator, so concurrent test files
   // abort each other's transactions.
   maxWorkers: 1,
-  testTimeout: 90_000,
+  // With a cold cache, a platform's first test also transforms the whole app.
+  testTimeout: 300_000,
   workerIdleMemoryLimit: '1500MB',
   // Firestore's SDK keeps timers alive after terminate().
   forceExit: true,
