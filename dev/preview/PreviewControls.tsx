@@ -46,6 +46,7 @@ function SettingSelect({ name, title, labels }: SettingSelectProps): ReactNode {
 
 export function PreviewControls(): ReactNode {
   const isOnline = usePreviewSettings((settings) => settings.isOnline);
+  const fontScale = usePreviewSettings((settings) => settings.fontScale);
   return (
     <aside className="preview-controls">
       <h1>Simulated phone</h1>
@@ -57,6 +58,16 @@ export function PreviewControls(): ReactNode {
           type="checkbox"
           checked={isOnline}
           onChange={({ target }) => usePreviewSettings.setState({ isOnline: target.checked })}
+        />
+      </label>
+      <label>
+        Text at 200%
+        <input
+          type="checkbox"
+          checked={fontScale === 2}
+          onChange={({ target }) =>
+            usePreviewSettings.setState({ fontScale: target.checked ? 2 : 1 })
+          }
         />
       </label>
       <h1>Test logins</h1>

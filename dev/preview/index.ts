@@ -14,6 +14,7 @@ import { loadPreviewFont } from './loadPreviewFont';
 import { PreviewFrame } from './PreviewFrame';
 import { PreviewPdfViewer } from './PreviewPdfViewer';
 import { usePreviewSettings } from './previewSettingsStore';
+import { simulateFontScale } from './simulateFontScale';
 
 const device = createPreviewDevice();
 const backend = createEmulatorBackend({
@@ -23,6 +24,7 @@ const backend = createEmulatorBackend({
 });
 
 loadPreviewFont();
+simulateFontScale();
 registerApp(
   {
     ...device,

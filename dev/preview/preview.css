@@ -3,6 +3,12 @@ body *:not([style*='font-family: ionicons']) {
   font-family: 'Inter', system-ui, sans-serif !important;
 }
 
+/* simulateFontScale sets these properties. */
+[data-scaled] {
+  font-size: var(--scaled-font-size) !important;
+  line-height: var(--scaled-line-height) !important;
+}
+
 input,
 textarea,
 [tabindex]:focus {
@@ -11,7 +17,7 @@ textarea,
 
 /* The native stack header has these margins, and its browser version has none. */
 div:has(> div > h1[aria-level='1']):has(> div:nth-child(3)) {
-  padding-inline: 8px;
+  padding-inline: 16px;
 }
 
 html:has(.preview-controls) {

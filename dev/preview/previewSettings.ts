@@ -20,6 +20,7 @@ export const previewSettingsSchema = z.object({
   location: z.enum(PREVIEW_LOCATIONS).default('at_workplace'),
   biometrics: z.enum(['none', 'recognized', 'not_recognized']).default('none'),
   notificationPermission: z.enum(['granted', 'undetermined', 'denied']).default('granted'),
+  fontScale: z.number().default(1),
   clockOffsetMs: z.number().default(0),
 });
 export type PreviewSettings = z.infer<typeof previewSettingsSchema>;

@@ -6,6 +6,7 @@ import type { Browser, Page } from 'playwright-core';
 
 import { en } from '@/i18n/translations/en';
 import { es } from '@/i18n/translations/es';
+import { MAX_FONT_SCALE } from '@/styles/tokens';
 
 import { EMULATOR_PORTS } from '../emulators/emulatorSettings';
 import { TEST_LOGINS, type TestLoginName } from '../testLogins';
@@ -17,6 +18,7 @@ import {
   SMALL_SCREEN,
   signInThroughForm,
   type StorageState,
+  updateSettings,
 } from './previewBrowser';
 import type { Scenario } from './scenario';
 
@@ -61,6 +63,12 @@ async function captureColorSchemes(page: Page, filePrefix: string): Promise<void
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.screenshot({ path: `${filePrefix}-${colorScheme}.png` });
   }
+}
+
+async function captureLargeText(page: Page, filePrefix: string): Promise<void> {
+  await updateSettings(page, { fontScale: MAX_FONT_SCALE });
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({ path: `${filePrefix}-large-text.png` });
 }
 
 /** Returns a signed-in browser state without saved queries, so each scenario loads its own. */
@@ -132,6 +140,7 @@ export async function captureScenarios(
         }
         const controlProblems = await findAccessibilityProblems(page);
         problems.push(...controlProblems.map((problem) => `${scenario.name}: ${problem}`));
+        if (language === 'en' && !isQuick) await captureLargeText(page, filePrefix);
       });
     }
     if (isQuick || !scenario.hasQueryStates) return;

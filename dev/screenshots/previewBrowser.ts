@@ -66,12 +66,17 @@ export async function signInThroughForm(
   await page.getByRole('tab', { name: 'Profile' }).waitFor();
 }
 
+export async function updateSettings(page: Page, changes: Partial<PreviewSettings>): Promise<void> {
+  // The function is undefined on a page that failed to load.
+  await page.evaluate((settings) => globalThis.updatePreviewSettings?.(settings), changes);
+}
+
 /**
  * Call before leaving a page. The emulator never drops the listeners of a closed connection, and
  * runs their queries again on each later write.
  */
 export async function unmountApp(page: Page): Promise<void> {
-  await page.evaluate(() => globalThis.updatePreviewSettings?.({ isAppMounted: false }));
+  await updateSettings(page, { isAppMounted: false });
   await page.waitForTimeout(LISTENER_REMOVAL_MS);
 }
 

@@ -32,17 +32,24 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorBanner error={mutation?.error} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'filled'}
+            isLoading={mutation?.isPending}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel ?? t('common.cancel')} variant="tinted" onPress={onClose} />
+        </>
+      }
+    >
       <Text color="muted">{message}</Text>
       {children}
-      <ErrorBanner error={mutation?.error} />
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'danger' : 'filled'}
-        isLoading={mutation?.isPending}
-        onPress={onConfirm}
-      />
-      <Button label={cancelLabel ?? t('common.cancel')} variant="tinted" onPress={onClose} />
     </Sheet>
   );
 }

@@ -1,19 +1,18 @@
 import { router, Stack } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { showSuccess } from '@/hooks/feedback/outcomeFeedback';
-import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useSheetCloseDelay } from '@/hooks/useSheetCloseDelay';
-import { createStyles } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
 
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardGuard } from './DiscardGuard';
+import { PinnedFooter } from './PinnedFooter';
 import { contentStyles } from './ScrollContent';
 import { TextButton } from './TextButton';
 
@@ -56,11 +55,9 @@ export function FormScreen({
   children,
 }: FormScreenProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const runAfterSheetCloses = useSheetCloseDelay();
-  const discardPrompt = useDiscardGuard(isDirty && !mutation.isSuccess);
 
   const handleSuccess = useEffectEvent(() => {
     const finishForm = (): void => {
@@ -94,10 +91,7 @@ export function FormScreen({
         </KeyboardAwareScrollView>
       )}
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View
-          style={styles.footer}
-          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        >
+        <PinnedFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
           {footer}
           <ErrorBanner error={mutation.error} />
           <Button
@@ -106,30 +100,11 @@ export function FormScreen({
             isLoading={mutation.isPending || mutation.isSuccess}
             disabled={isSubmitDisabled}
           />
-        </View>
+        </PinnedFooter>
       </KeyboardStickyView>
-      {discardPrompt && (
-        <ConfirmSheet
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
-          isDestructive
-          onConfirm={discardPrompt.discardChanges}
-          onClose={discardPrompt.keepEditing}
-        />
-      )}
+      <DiscardGuard hasUnsavedChanges={isDirty && !mutation.isSuccess} />
     </View>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  screen: { flex: 1 },
-  content: { paddingTop: spacing.xs },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    backgroundColor: colors.background,
-  },
-}));
+const styles = StyleSheet.create({ screen: { flex: 1 }, content: { paddingTop: spacing.xs } });

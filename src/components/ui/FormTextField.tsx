@@ -3,7 +3,7 @@ import { type Control, Controller, type FieldPathByValue, type FieldValues } fro
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
 }

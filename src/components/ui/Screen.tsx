@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/styles/tokens';
 
 import { OfflineNotice } from './OfflineNotice';
+import { PinnedFooter } from './PinnedFooter';
 
 interface ScreenProps {
   title: string;
@@ -32,7 +33,7 @@ export function Screen({
       <Stack.Screen options={{ title, headerRight: action ? () => action : undefined }} />
       <View style={styles.body}>{children}</View>
       {showsOfflineNotice && <OfflineNotice />}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <PinnedFooter>{footer}</PinnedFooter>}
     </View>
   );
 }
@@ -40,5 +41,4 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   body: { flex: 1, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

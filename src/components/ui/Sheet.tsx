@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLockStatus } from '@/hooks/lock/useLockStatus';
 import { createStyles } from '@/styles/theme';
 import { radius, spacing } from '@/styles/tokens';
 
+import { IconButton } from './IconButton';
+import { PinnedFooter } from './PinnedFooter';
+import { SheetModal } from './SheetModal';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -17,71 +18,79 @@ interface SheetProps {
   isGrouped?: boolean;
   /** Keeps the height constant while a search changes the content. */
   isTall?: boolean;
+  /** Buttons that stay visible while the content scrolls. One of them must close the sheet. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-/** A bottom sheet that is open for as long as it is rendered. */
-export function Sheet({ title, onClose, isGrouped, isTall, children }: SheetProps): ReactNode {
+/**
+ * A bottom sheet that is open for as long as it is rendered. It has a Close button beside the
+ * title when it is tall or has no footer.
+ */
+export function Sheet({
+  title,
+  onClose,
+  isGrouped,
+  isTall,
+  footer,
+  children,
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // A Modal has its own window, which BiometricGate cannot hide.
-  const lockStatus = useLockStatus();
-  const isLocked = lockStatus === 'locked';
-  const [hasBeenPresented, setHasBeenPresented] = useState(!isLocked);
-  if (!isLocked && !hasBeenPresented) setHasBeenPresented(true);
-  // On iOS, hiding a Modal that presents a picker dismisses only the picker, and the Modal goes on
-  // blocking touches. It stays presented there, empty and beneath LockOverlay.
-  const isVisible = Platform.OS === 'ios' ? hasBeenPresented : !isLocked;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = viewportHeight > 0 && contentHeight > viewportHeight + 1;
+  const hasCloseButton = isTall || !footer;
+  const heading = title !== undefined && (
+    <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
+      {title}
+    </Text>
+  );
+
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      {!isLocked && (
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.backdrop, lockStatus === 'concealed' && styles.hidden]}
-        >
-          <Pressable
-            role="button"
-            aria-label={t('common.close')}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-          <View
-            onAccessibilityEscape={onClose}
-            style={[styles.sheet, isGrouped && styles.grouped, isTall && styles.tall]}
-          >
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: insets.bottom + spacing.lg },
-              ]}
-            >
-              {title !== undefined && (
-                <Text variant="heading" role="heading">
-                  {title}
-                </Text>
-              )}
-              {children}
-            </ScrollView>
+    <SheetModal onClose={onClose}>
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, isGrouped && styles.grouped, isTall && styles.tall]}
+      >
+        {hasCloseButton && (
+          <View style={styles.header}>
+            <View style={styles.title}>{heading}</View>
+            <IconButton icon="close" label={t('common.close')} color="muted" onPress={onClose} />
           </View>
-        </KeyboardAvoidingView>
-      )}
-    </Modal>
+        )}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          contentContainerStyle={[
+            styles.content,
+            hasCloseButton && styles.contentBelowHeader,
+            !footer && { paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        >
+          {!hasCloseButton && heading}
+          {children}
+        </ScrollView>
+        {footer && (
+          <PinnedFooter
+            style={[
+              styles.footer,
+              !isScrollable && styles.undivided,
+              { paddingBottom: insets.bottom + spacing.md },
+            ]}
+          >
+            {footer}
+          </PinnedFooter>
+        )}
+      </View>
+    </SheetModal>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
-  hidden: { opacity: 0 },
   sheet: {
     maxHeight: '88%',
     overflow: 'hidden',
@@ -93,5 +102,22 @@ const useStyles = createStyles((colors) => ({
   },
   grouped: { backgroundColor: colors.background },
   tall: { height: '88%' },
-  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xxl },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  title: { flex: 1, paddingVertical: spacing.sm },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.md,
+  },
+  contentBelowHeader: { paddingTop: spacing.xs },
+  footer: { backgroundColor: 'transparent' },
+  undivided: { borderColor: 'transparent' },
 }));

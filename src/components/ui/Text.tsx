@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import type { ColorName } from '@/styles/colors';
 import { useColors } from '@/styles/theme';
-import { type TextVariant, typography } from '@/styles/tokens';
+import { MAX_FONT_SCALE, type TextVariant, typography } from '@/styles/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,7 +24,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

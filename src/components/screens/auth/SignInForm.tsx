@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { FormPasswordField } from '@/components/ui/FormPasswordField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useSessionStore } from '@/hooks/session/useSession';
@@ -57,16 +58,7 @@ export function SignInForm(): ReactNode {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormTextField
-        control={control}
-        name="password"
-        label={t('auth.password')}
-        icon="lock-closed-outline"
-        isPassword
-        autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
+      <FormPasswordField control={control} name="password" onSubmitEditing={submitForm} />
       <ErrorBanner
         error={signIn.isIdle && endReason ? new ViolationError(endReason) : signIn.error}
       />
