@@ -1,9 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildTestEmployee, createTestEmployee, saveRecord } from '../../dev/fixtures/records';
 import { updateEmployee } from '../../functions/src/employees';
+import { createTestTeam } from '../support/createTestTeam';
 import { getJuneDate } from '../support/getJuneDate';
-import { createLeaveScenario, submitDecision } from '../support/leaveScenario';
+import { submitDecision } from '../support/leaveScenario';
 import { signInAs } from '../support/renderApp';
 import { sendVerifiedRequest } from '../support/sendVerifiedRequest';
 import { readRecord, runCallable } from '../support/serverRecords';
@@ -18,7 +20,7 @@ import {
 let company, hr, manager, employee;
 
 beforeEach(async () => {
-  ({ company, hr, manager, employee } = await createLeaveScenario());
+  ({ company, hr, manager, employee } = await createTestTeam());
 });
 
 function sendJuneVacation(owner, startOffset = 0, endOffset = 4) {
@@ -31,6 +33,23 @@ function sendJuneVacation(owner, startOffset = 0, endOffset = 4) {
 async function openAs(user, path) {
   await signInAs(company, user);
   openPath(path);
+}
+
+async function openApprovedVacation() {
+  const request = await sendJuneVacation(employee);
+  await submitDecision(manager, request);
+  await openAs(manager, `/requests/${request.id}`);
+  return request;
+}
+
+/** Selects both of the employee's two requests, and returns the first. */
+async function selectTwoRequests() {
+  const request = await sendJuneVacation(employee);
+  await sendJuneVacation(employee, 7, 8);
+  await openAs(manager, '/team/approvals');
+  await pressButton('Select');
+  await pressButton('Select all');
+  return request;
 }
 
 test('a manager declines with a comment and finds it among the decided', async () => {
@@ -87,6 +106,25 @@ test('a manager of 35 approves several at once, from both sides of the 30th repo
   expect(await screen.findAllByRole('button', { name: /, Approved$/ })).toHaveLength(2);
 });
 
+test('a bulk decision names the request that someone else decided first', async () => {
+  const request = await selectTwoRequests();
+  await pressButton('Approve');
+  await submitDecision(hr, request, 'declined');
+
+  await pressButton('Approve 2 requests');
+
+  await screen.findByText(/^Decided: 1 of 2\./);
+  expect(screen.getByText(/This request was already decided or cancelled\./)).toBeOnTheScreen();
+});
+
+test('going back ends the selection and stays on Approvals', async () => {
+  await selectTwoRequests();
+
+  act(() => router.back());
+
+  expect(await screen.findByRole('button', { name: 'Select' })).toBeOnTheScreen();
+});
+
 test('a change of manager moves a pending request while the screen is open', async () => {
   const newManager = await createTestEmployee(company, { role: 'manager' });
   await sendJuneVacation(employee);
@@ -125,10 +163,8 @@ test("one of two HR administrators is offered others' requests and not their own
   expect(screen.getAllByRole('button', { name: /^Approve the request of / })).toHaveLength(1);
 });
 
-test('a manager shortens approved leave and then revokes it', async () => {
-  const request = await sendJuneVacation(employee);
-  await submitDecision(manager, request);
-  await openAs(manager, `/requests/${request.id}`);
+test('a manager shortens approved leave', async () => {
+  await openApprovedVacation();
 
   await pressButton('Shorten leave');
   await pickDateTime('To', getJuneDate(company, 1));
@@ -136,6 +172,10 @@ test('a manager shortens approved leave and then revokes it', async () => {
   await pressButton('Save new dates');
   await screen.findByText('Shortened by Marco Bianchi');
   expect(screen.getByRole('heading', { name: / · 2 days$/ })).toBeOnTheScreen();
+});
+
+test('a manager revokes approved leave', async () => {
+  const request = await openApprovedVacation();
 
   await pressButton('Revoke leave');
   await enterText('Reason', 'Trip is off');

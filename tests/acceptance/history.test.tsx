@@ -3,14 +3,11 @@ import { getLocalDate, toInstant } from '@larkshift/domain/time/wallClock';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createCallerContext } from '../../dev/fixtures/context';
-import {
-  createTestCenter,
-  createTestEmployee,
-  createTestShift,
-  saveRecord,
-} from '../../dev/fixtures/records';
+import { createTestCenter, createTestShift, saveRecord } from '../../dev/fixtures/records';
+import { createApprovedTestRequest, submitTestRequest } from '../../dev/fixtures/requests';
 import { handleCloseMonth } from '../../functions/src/timesheets/handleCloseMonth';
-import { approveRequest, createTestTeam } from '../support/correctionFixtures';
+import { approveRequest } from '../support/correctionFixtures';
+import { createTestTeam } from '../support/createTestTeam';
 import { getTimezoneAtHour } from '../support/getTimezoneAtHour';
 import { recordClockDay, sendClockEvents } from '../support/recordClockDay';
 import { renderApp, signInAs, waitUntilSaved } from '../support/renderApp';
@@ -29,12 +26,10 @@ const today = getLocalDate(Date.now(), timezone);
 const lastMonth = addMonthsToMonth(today.slice(0, 7), -1);
 const workDate = `${lastMonth}-10`;
 
-let company;
-let manager;
-let employee;
+let company, hr, manager, employee;
 
 beforeEach(async () => {
-  ({ company, manager, employee } = await createTestTeam({ timezone }));
+  ({ company, hr, manager, employee } = await createTestTeam({ companyFields: { timezone } }));
 });
 
 function getInstant(time, date = workDate) {
@@ -58,6 +53,21 @@ async function openCorrection(date = workDate) {
   return app;
 }
 
+async function openLastMonthAs(user) {
+  const app = await signInAs(company, user);
+  openPath(`/history?month=${lastMonth}&employeeId=${employee.id}`);
+  return app;
+}
+
+function closeLastMonth() {
+  return handleCloseMonth(createCallerContext(hr), { month: lastMonth });
+}
+
+function buildCorrectionDraft() {
+  const correction = { start: getInstant('09:00'), end: getInstant('18:00'), breaks: [] };
+  return { category: 'correction', startDate: workDate, note: 'I forgot.', correction };
+}
+
 /** Returns the request once the trigger has verified it. */
 async function sendCorrection() {
   await enterText('Reason', 'My phone ran out of battery.');
@@ -75,8 +85,6 @@ test('acceptance check 5: Night-shift correction', async () => {
   await pressButton('History');
   await pressButton('Previous month');
   await pressButton(/ 10 .*No entries/);
-  await screen.findByRole('heading', { name: 'Entries' });
-  await pressButton('Request a correction');
   await pickDateTime('Start', '22:00');
   await pickDateTime('End', '06:00');
   const request = await sendCorrection();
@@ -88,8 +96,7 @@ test('acceptance check 5: Night-shift correction', async () => {
   await pressButton('Approve request');
   await screen.findByText('Request approved');
 
-  await signInAs(company, employee);
-  openPath(`/history?month=${lastMonth}`);
+  await openLastMonthAs(employee);
   expect(
     await screen.findByRole('button', { name: / 10 .*22:00 – 06:00 \+1, 8 h, Corrected$/ }),
   ).toBeOnTheScreen();
@@ -99,11 +106,48 @@ test("shows a manager a report's day, with its break, against the schedule", asy
   await createShift(getInstant('09:00'), getInstant('17:00'));
   const times = { in: '09:00', break_start: '13:00', break_end: '13:30', out: '18:05' };
   await recordClockDay(employee, buildEvents(times));
-  await signInAs(company, manager);
-  openPath(`/history?month=${lastMonth}&employeeId=${employee.id}`);
+  await openLastMonthAs(manager);
   await screen.findByRole('button', { name: /09:00 – 18:05, 8 h 35 m, 30 m break$/ });
   expect(screen.getByLabelText('+35 m against 8 h scheduled')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /correction/ })).toBeNull();
+});
+
+describe('tapping a day', () => {
+  beforeEach(() => recordClockDay(employee, buildEvents({ in: '09:00', out: '17:00' })));
+
+  async function openDayAs(user) {
+    await openLastMonthAs(user);
+    await pressButton(/ 10 .*09:00 – /);
+  }
+
+  async function expectReadOnlyDay() {
+    await screen.findByRole('heading', { name: 'Entries' });
+    expect(screen.queryByRole('button', { name: /^Send for|a correction$/ })).toBeNull();
+  }
+
+  test('leads from the correction form to the original entries', async () => {
+    await createApprovedTestRequest(employee, manager, buildCorrectionDraft());
+    await openDayAs(employee);
+    await pressButton(/^1 earlier correction/);
+    await screen.findByRole('heading', { name: /^Original entries, replaced on/ });
+    expect(screen.getByText('17:00')).toBeOnTheScreen();
+  });
+
+  test('opens it read-only for a manager', async () => {
+    await openDayAs(manager);
+    await expectReadOnlyDay();
+  });
+
+  test('opens it read-only in a closed month', async () => {
+    await closeLastMonth();
+    await openDayAs(employee);
+    await expectReadOnlyDay();
+  });
+
+  test('opens it read-only while its correction is pending', async () => {
+    await submitTestRequest(employee, buildCorrectionDraft());
+    await openDayAs(employee);
+    await expectReadOnlyDay();
+  });
 });
 
 test("does not show an employee a colleague's history", async () => {
@@ -129,11 +173,9 @@ test('shows the current month offline after a restart', async () => {
 
 test('shows a closed month as it was stored, after the timezone has changed', async () => {
   await recordClockDay(employee, buildEvents({ in: '09:00', out: '17:00' }));
-  const hr = await createTestEmployee(company, { role: 'hr' });
-  await handleCloseMonth(createCallerContext(hr), { month: lastMonth });
+  await closeLastMonth();
   await saveRecord('companies', { ...company, timezone: getTimezoneAtHour(16) });
-  await signInAs(company, employee);
-  openPath(`/history?month=${lastMonth}`);
+  await openLastMonthAs(employee);
   await screen.findByText('Closed for payroll');
   expect(await screen.findByRole('button', { name: /09:00 – 17:00, 8 h$/ })).toBeOnTheScreen();
 });
@@ -141,13 +183,12 @@ test('shows a closed month as it was stored, after the timezone has changed', as
 test('shares a statement in which markup, quotes and a formula stay text', async () => {
   await saveRecord('employees', { ...employee, fullName: '=1+1 <b>"Ana"</b>' });
   await recordClockDay(employee, buildEvents({ in: '09:00', out: '16:45' }));
-  const { phone } = await signInAs(company, employee);
-  openPath(`/history?month=${lastMonth}`);
+  const { phone } = await openLastMonthAs(employee);
   await pressButton('Share monthly statement');
   await waitFor(() => expect(phone.localFiles.sharedFiles).toHaveLength(1));
   const [html] = phone.localFiles.renderedHtml;
   expect(html).toContain('<strong>=1+1 &#60;b&#62;&#34;Ana&#34;&#60;/b&#62;</strong>');
-  expect(html).toContain('<td>09:00</td><td>16:45</td><td>–</td><td>7 h 45 m</td>');
+  expect(html).toContain('<td>09:00</td><td>16:45</td><td>–</td><td>7\u00a0h\u00a045\u00a0m</td>');
 });
 
 test('keeps the recorded break when only the end is corrected', async () => {
@@ -186,12 +227,20 @@ test('says to clock out first while the session is open', async () => {
   await openCorrection(today);
   expect(await screen.findByText(/Clock out first/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send for approval' })).toBeDisabled();
+  expect(screen.queryByText('No clock-out')).toBeNull();
 });
 
 test('asks before discarding an edited time', async () => {
   await openCorrection();
   await pickDateTime('End', '18:00');
   await pressButton('Cancel');
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('asks before leaving a typed reason for the details of the day', async () => {
+  await openCorrection();
+  await enterText('Reason', 'I forgot.');
+  await pressButton('Details');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
@@ -211,7 +260,6 @@ test('fails at once offline and keeps the form', async () => {
 });
 
 test("lets HR file a correction on an employee's behalf", async () => {
-  const hr = await createTestEmployee(company, { role: 'hr', fullName: 'Elena Ruiz' });
   await signInAs(company, hr);
   openPath(`/history/${workDate}?employeeId=${employee.id}`);
   await pressButton('File a correction');

@@ -86,6 +86,14 @@ test('changes nothing when the current password is wrong', async () => {
   expect(user.uid).toBe(employee.id);
 });
 
+test('shows a wrong current password beside its field', async () => {
+  await signInAs(company, employee);
+  await submitPasswordChange('wrong-1234');
+  expect(await screen.findByHintText('That is not your current password.')).toHaveDisplayValue(
+    'wrong-1234',
+  );
+});
+
 test('uses the chosen language for mails and after a restart', async () => {
   const { phone, backend } = await signInAs(company, employee);
   await openTab('Profile');

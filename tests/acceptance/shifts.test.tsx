@@ -1,4 +1,5 @@
 import { addDaysToDate } from '@larkshift/domain/time/calendarDates';
+import { HOUR_MS } from '@larkshift/domain/time/durations';
 import { getLocalDate } from '@larkshift/domain/time/wallClock';
 import { screen } from '@testing-library/react-native';
 
@@ -70,8 +71,8 @@ describe('the Shifts tab', () => {
     await createTestShift(company, {
       employeeId: employee.id,
       centerId: center.id,
-      start: start + 38 * 3_600_000,
-      end: start + 46 * 3_600_000,
+      start: start + 38 * HOUR_MS,
+      end: start + 46 * HOUR_MS,
       theoreticalMinutes: 450,
       note: 'Stock count',
     });
@@ -170,13 +171,20 @@ describe.each(['manager', 'hr'])('a team of 56 seen by the role %s', (role) => {
     expect(await screen.findByText('1 working on this page')).toBeOnTheScreen();
   });
 
-  test('reaches a person of the second page by paging, center and search', async () => {
+  test('shows the second page', async () => {
     await openTeam();
     await pressButton('Next page');
-    await screen.findByRole('button', { name: 'Agent 60' });
+    expect(await screen.findByRole('button', { name: 'Agent 60' })).toBeOnTheScreen();
+  });
+
+  test('finds a person of the second page by center', async () => {
+    await openTeam();
     await selectOption('Center B');
-    await screen.findByRole('button', { name: 'Agent 64' });
-    await selectOption('All centers');
+    expect(await screen.findByRole('button', { name: 'Agent 64' })).toBeOnTheScreen();
+  });
+
+  test('finds a person of the second page by name', async () => {
+    await openTeam();
     await enterText('Search people', 'lucia');
     expect(await screen.findByRole('button', { name: 'Lucía Moreno' })).toBeOnTheScreen();
   });

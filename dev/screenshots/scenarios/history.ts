@@ -1,63 +1,56 @@
 import type { Page } from 'playwright-core';
 
-import type { Scenario } from '../scenario';
+import type { Scenario, ScenarioStep, Translate } from '../scenario';
+import { buildPressStep, pressButton, toggleSwitch } from '../scenarioSteps';
 
-type Translate = (key: string) => string;
+const ROW_TIMEOUT_MS = 3000;
+
+const showPreviousMonth = buildPressStep('common.previousMonth');
 
 /** Early in a month, the seed's latest flagged day lies in the previous one. */
-async function openFlaggedDay(page: Page, translate: Translate, flag: string): Promise<void> {
+async function pressFlaggedDay(page: Page, translate: Translate, flag: string): Promise<void> {
   const row = page.getByRole('button', { name: translate(`history.flags.${flag}`) }).first();
   await page.getByRole('button', { name: translate('history.statement.share') }).waitFor();
-  const isInCurrentMonth = await row.waitFor({ timeout: 3000 }).then(
+  const isInCurrentMonth = await row.waitFor({ timeout: ROW_TIMEOUT_MS }).then(
     () => true,
     () => false,
   );
   if (!isInCurrentMonth) await showPreviousMonth(page, translate);
   await row.click();
-  await page
-    .getByRole('heading', { name: translate('history.day.entries'), exact: true })
-    .waitFor();
 }
 
-function showPreviousMonth(page: Page, translate: Translate): Promise<void> {
-  return page.getByRole('button', { name: translate('common.previousMonth') }).click();
+/** Opens the correction form of a day with `flag`, then presses the buttons labelled by `keys`. */
+function buildCorrectionStep(flag: string, ...keys: string[]): ScenarioStep {
+  return async (page, translate) => {
+    await pressFlaggedDay(page, translate, flag);
+    await page.getByRole('button', { name: translate('corrections.addBreak') }).waitFor();
+    await buildPressStep(...keys)(page, translate);
+  };
 }
 
-async function openCorrection(page: Page, translate: Translate): Promise<void> {
-  await openFlaggedDay(page, translate, 'missing_clock_out');
-  await page
-    .getByRole('button', { name: translate('corrections.request') })
-    .last()
-    .click();
-  await page.getByRole('button', { name: translate('corrections.addBreak') }).waitFor();
-}
+const openCorrectedDay = buildCorrectionStep('corrected', 'history.day.details');
+
+const history = { login: 'employee', path: '/history' } as const;
 
 export const scenarios: Scenario[] = [
-  { name: 'history', login: 'employee', path: '/history', hasQueryStates: true },
-  { name: 'history-night', login: 'nightWorker', path: '/history' },
+  { name: 'history', ...history, hasQueryStates: true },
+  { name: 'history-night', ...history, login: 'nightWorker' },
+  { name: 'history-empty', ...history, login: 'newCompanyHr' },
   {
     name: 'history-closed',
-    login: 'employee',
-    path: '/history',
+    ...history,
     prepare: async (page, translate) => {
       await showPreviousMonth(page, translate);
       await showPreviousMonth(page, translate);
       await page.getByText(translate('history.closed')).waitFor();
     },
   },
-  { name: 'history-empty', login: 'newCompanyHr', path: '/history' },
-  {
-    name: 'history-day-corrected',
-    login: 'employee',
-    path: '/history',
-    prepare: (page, translate) => openFlaggedDay(page, translate, 'corrected'),
-  },
+  { name: 'history-day', ...history, prepare: openCorrectedDay, hasQueryStates: true },
   {
     name: 'history-day-versions',
-    login: 'employee',
-    path: '/history',
+    ...history,
     prepare: async (page, translate) => {
-      await openFlaggedDay(page, translate, 'corrected');
+      await openCorrectedDay(page, translate);
       await page
         .getByRole('heading', { name: translate('history.day.corrections'), exact: true })
         .evaluate((heading) => heading.scrollIntoView());
@@ -65,24 +58,32 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'history-day-not-accepted',
+    ...history,
     login: 'longName',
-    path: '/history',
-    prepare: (page, translate) => openFlaggedDay(page, translate, 'rejected_events'),
+    prepare: buildCorrectionStep('rejected_events', 'history.day.details'),
   },
-  { name: 'correction', login: 'nightWorker', path: '/history', prepare: openCorrection },
   {
-    name: 'correction-form-errors',
-    login: 'nightWorker',
-    path: '/history',
+    name: 'history-of-report',
+    login: 'manager',
+    path: '/shifts',
     prepare: async (page, translate) => {
-      await openCorrection(page, translate);
-      await page.getByRole('button', { name: translate('corrections.send') }).click();
+      await toggleSwitch(page, translate('team.title'));
+      await pressButton(page, /^Amara Diallo/);
     },
   },
   {
-    name: 'correction-refused',
-    login: 'employee',
-    path: '/corrections/new?date=2099-01-05',
+    name: 'correction',
+    ...history,
+    login: 'nightWorker',
+    prepare: buildCorrectionStep('missing_clock_out'),
     hasQueryStates: true,
   },
+  { name: 'correction-repeated', ...history, prepare: buildCorrectionStep('corrected') },
+  {
+    name: 'correction-form-errors',
+    ...history,
+    login: 'nightWorker',
+    prepare: buildCorrectionStep('missing_clock_out', 'corrections.send'),
+  },
+  { name: 'correction-refused', login: 'employee', path: '/corrections/new?date=2099-01-05' },
 ];

@@ -7,7 +7,9 @@ import {
 } from '@larkshift/domain/corrections/correctionTimes';
 import { findDayViolation } from '@larkshift/domain/corrections/findDayViolation';
 import { findTimeViolation } from '@larkshift/domain/corrections/findTimeViolation';
+import { listCorrectionEvents } from '@larkshift/domain/corrections/listCorrectionEvents';
 import { suggestCorrection } from '@larkshift/domain/corrections/suggestCorrection';
+import { summarizeEvents } from '@larkshift/domain/corrections/summarizeEvents';
 import type { Correction } from '@larkshift/domain/requests/employeeRequest';
 import { getDateMonth } from '@larkshift/domain/time/calendarDates';
 import type { Violation } from '@larkshift/domain/violations/violation';
@@ -18,12 +20,14 @@ export interface CorrectionEvaluation {
   times: CorrectionTimes;
   /** Null for a day that was not worked, and for a time that does not exist. */
   correction: Correction | null;
+  /** The time that the day counts once `correction` is approved. */
+  workedMinutes: number;
   violation: Violation | null;
 }
 
 function findDateViolation(date: string, day: CorrectionDay): Violation | null {
   if (day.isMonthClosed) return { code: 'month_closed', params: { month: getDateMonth(date) } };
-  return day.hasUnsentEvents ? { code: 'correction_unsent_events', params: {} } : null;
+  return day.unsentEvents.length > 0 ? { code: 'correction_unsent_events', params: {} } : null;
 }
 
 /** Applies the server's rules to the form, so that a broken one is explained before sending. */
@@ -53,5 +57,6 @@ export function evaluateCorrection(
       now,
     }) ??
     (correction && findTimeViolation({ ...workDate, correction, sentAt: now }));
-  return { times, correction, violation };
+  const { workedMinutes } = summarizeEvents(correction ? listCorrectionEvents(correction) : []);
+  return { times, correction, workedMinutes, violation };
 }

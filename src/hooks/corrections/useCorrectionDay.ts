@@ -6,7 +6,6 @@ import { getDateMonth } from '@larkshift/domain/time/calendarDates';
 import { buildCorrectionsQuery, buildWorkDaysQuery } from '@/services/history.service';
 
 import { type DayEntries, useDayEntries } from '../history/useDayEntries';
-import { useUnsentEventsOf } from '../history/useUnsentEventsOf';
 import { combineQueryResults, mapQueryResult, type QueryResult } from '../queries/queryResult';
 import { useLiveQuery } from '../queries/useLiveQuery';
 import { usePayrollPeriod } from '../timesheets/usePayrollPeriod';
@@ -15,13 +14,13 @@ export interface CorrectionDay extends DayEntries {
   /** Of the date and its neighbours. */
   workDays: WorkDay[];
   hasPendingCorrection: boolean;
-  hasUnsentEvents: boolean;
+  /** The date's corrections, apart from cancelled ones. */
+  correctionCount: number;
   isMonthClosed: boolean;
 }
 
 /** Everything that the form needs to prefill and check a correction of `date`. */
 export function useCorrectionDay(employee: Employee, date: string): QueryResult<CorrectionDay> {
-  const unsentEvents = useUnsentEventsOf(employee);
   const result = combineQueryResults({
     entries: useDayEntries(employee, date),
     workDays: useLiveQuery(buildWorkDaysQuery(employee, getNeighbourRange(date))),
@@ -32,7 +31,7 @@ export function useCorrectionDay(employee: Employee, date: string): QueryResult<
     ...entries,
     workDays,
     hasPendingCorrection: corrections.some((request) => request.status === 'pending'),
-    hasUnsentEvents: unsentEvents.some((event) => event.workDate === date),
+    correctionCount: corrections.filter((request) => request.status !== 'cancelled').length,
     isMonthClosed: period.status !== 'open',
   }));
 }

@@ -23,6 +23,8 @@ export interface CorrectionFormState extends Choices {
   /** Undefined until the day has loaded. */
   evaluation: CorrectionEvaluation | undefined;
   changeChoices: (choices: Partial<Choices>) => void;
+  /** Also resets the other choices, which belong to the previous date. */
+  changeDate: (date: string) => void;
   submission: ReturnType<typeof useSubmitRequest>;
   submitForm: () => void;
 }
@@ -52,6 +54,14 @@ export function useCorrectionForm(employee: Employee, initialDate: string): Corr
       { timezone: company.timezone, now },
     );
 
+  const changeChoices = (changedChoices: Partial<Choices>): void =>
+    form.reset(
+      { ...form.getValues(), ...changedChoices },
+      { keepDefaultValues: true, keepErrors: true, keepIsSubmitted: true },
+    );
+  const changeDate = (newDate: string): void => {
+    if (newDate !== date) changeChoices({ ...initialChoices, date: newDate });
+  };
   const submitForm = form.handleSubmit(({ note }) => {
     if (!evaluation || evaluation.violation) return;
     const { correction } = evaluation;
@@ -69,11 +79,8 @@ export function useCorrectionForm(employee: Employee, initialDate: string): Corr
     isOwn: user.id === employee.id,
     day,
     evaluation,
-    changeChoices: (changedChoices) =>
-      form.reset(
-        { ...form.getValues(), ...changedChoices },
-        { keepDefaultValues: true, keepErrors: true, keepIsSubmitted: true },
-      ),
+    changeChoices,
+    changeDate,
     submission,
     submitForm: () => void submitForm(),
   };

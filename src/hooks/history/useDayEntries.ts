@@ -9,6 +9,7 @@ import { buildDayEventsQuery } from '@/services/history.service';
 import { combineQueryResults, mapQueryResult, type QueryResult } from '../queries/queryResult';
 import { useLiveQuery } from '../queries/useLiveQuery';
 import { useShifts } from '../shifts/useShifts';
+import { useEmployeeUnsentEvents } from './useEmployeeUnsentEvents';
 
 /** Each list is in time order. */
 export interface DayEntries {
@@ -16,6 +17,8 @@ export interface DayEntries {
   /** Rejected, and not yet settled by a correction. */
   rejectedEvents: RejectedClockEvent[];
   supersededEvents: (ClockEvent | RejectedClockEvent)[];
+  /** Still in this phone's queue. */
+  unsentEvents: ClockEvent[];
   shifts: Shift[];
 }
 
@@ -24,6 +27,7 @@ function isSuperseded(event: ClockEvent | RejectedClockEvent): boolean {
 }
 
 export function useDayEntries(employee: Employee, date: string): QueryResult<DayEntries> {
+  const queuedEvents = useEmployeeUnsentEvents(employee).filter((event) => event.workDate === date);
   const result = combineQueryResults({
     events: useLiveQuery(buildDayEventsQuery('clockEvents', employee, date)),
     rejectedEvents: useLiveQuery(buildDayEventsQuery('rejectedClockEvents', employee, date)),
@@ -34,6 +38,10 @@ export function useDayEntries(employee: Employee, date: string): QueryResult<Day
     countedEvents: sortClockEvents(events.filter((event) => !isSuperseded(event))),
     rejectedEvents: sortClockEvents(rejectedEvents.filter((event) => !isSuperseded(event))),
     supersededEvents: sortClockEvents([...events, ...rejectedEvents].filter(isSuperseded)),
+    // The listener can deliver an event before the reply that removes it from the queue.
+    unsentEvents: queuedEvents.filter(
+      ({ id }) => ![...events, ...rejectedEvents].some((event) => event.id === id),
+    ),
     shifts: shifts.filter((shift) => shift.date === date),
   }));
 }

@@ -1,5 +1,6 @@
 import type { Employee } from '@larkshift/domain/employees/employee';
-import { filterHolidaysByCenter, type Holiday } from '@larkshift/domain/holidays/holiday';
+import { filterHolidaysByEmployee } from '@larkshift/domain/holidays/filterHolidaysByEmployee';
+import type { Holiday } from '@larkshift/domain/holidays/holiday';
 import { expandToWholeYears } from '@larkshift/domain/requests/dateRanges';
 import { estimateLeave, type LeaveEstimate } from '@larkshift/domain/requests/estimateLeave';
 import {
@@ -7,7 +8,8 @@ import {
   findLeaveViolation,
 } from '@larkshift/domain/requests/findLeaveViolation';
 import type { LeaveDraft } from '@larkshift/domain/requests/recountLeave';
-import { getDateYear, getWeekday, isDateInRange } from '@larkshift/domain/time/calendarDates';
+import { getWorkCalendar, isWorkingDate } from '@larkshift/domain/requests/workCalendar';
+import { getDateYear, isDateInRange } from '@larkshift/domain/time/calendarDates';
 import type { Violation } from '@larkshift/domain/violations/violation';
 
 import { buildPayrollPeriodsInRangeQuery } from '@/services/requests.service';
@@ -44,15 +46,15 @@ export function useLeaveCheck(employee: Employee, draft: LeaveDraft): LeaveCheck
   const closedMonths = (periods ?? [])
     .filter(({ status }) => status !== 'open')
     .map(({ month }) => month);
+  const weekdayCalendar = getWorkCalendar({ employee, holidays: [] });
   return {
     violation: result.data
       ? findLeaveViolation({ ...result.data, employee, closedMonths }, draft)
       : null,
     preview: mapQueryResult(result, (records) => ({
       ...estimateLeave({ ...records, employee }, draft),
-      excludedHolidays: filterHolidaysByCenter(records.holidays, employee.defaultCenterId).filter(
-        ({ date }) =>
-          isDateInRange(date, draft) && employee.workWeekdays.includes(getWeekday(date)),
+      excludedHolidays: filterHolidaysByEmployee(records.holidays, employee).filter(
+        ({ date }) => isDateInRange(date, draft) && isWorkingDate(date, weekdayCalendar),
       ),
     })),
   };

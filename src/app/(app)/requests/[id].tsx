@@ -7,12 +7,12 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useRequest } from '@/hooks/requests/useRequest';
+import { useLiveRecord } from '@/hooks/queries/useLiveQuery';
 import { useIdParam } from '@/hooks/useIdParam';
 
 function RequestScreen({ requestId }: { requestId: string }): ReactNode {
   const { t } = useTranslation();
-  const result = useRequest(requestId);
+  const result = useLiveRecord('requests', requestId);
   return (
     <Screen title={t('requests.detail.title')}>
       <ScrollContent>

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +22,8 @@ export default function ApprovalsScreen(): ReactNode {
   const requests = result.data ?? [];
   const selection = useRequestSelection(requests);
   const isSelecting = showsPending && selection.isActive;
+  // Back ends the selection first, as in the system's own lists.
+  usePreventRemove(isSelecting, () => selection.setActive(false));
 
   const pendingLabel =
     requests.length > 0

@@ -53,7 +53,7 @@ export function ApprovalCard({ request, selection, onDecide }: ApprovalCardProps
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 6 },
+  card: { paddingTop: spacing.xs },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   attachment: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
 });

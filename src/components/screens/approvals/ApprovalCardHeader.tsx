@@ -7,9 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { CATEGORY_APPEARANCE } from '@/components/screens/requests/categoryAppearance';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { useOpenRequest } from '@/hooks/requests/useRequest';
+import { PressableRow } from '@/components/ui/PressableRow';
+import { useOpenRequest } from '@/hooks/requests/useOpenRequest';
 import { useRequestSummary } from '@/hooks/requests/useRequestSummary';
 import { useSession } from '@/hooks/session/useSession';
 import { useToday } from '@/hooks/time/useCurrentTime';
@@ -51,16 +52,18 @@ export function ApprovalCardHeader({ request, selection }: ApprovalCardHeaderPro
     <IconTile icon="ellipse-outline" tone="muted" />
   );
   return (
-    <ListRow
+    <PressableRow
       role={selection ? 'checkbox' : 'button'}
       aria-checked={selection?.isSelected}
-      accessibilityLabel={[request.employeeName, category, summary].join(', ')}
-      leading={selection ? checkbox : <Avatar fullName={request.employeeName} />}
-      title={request.employeeName}
-      subtitle={subtitle}
-      trailing={<Badge label={category} {...CATEGORY_APPEARANCE[request.category]} />}
-      showsChevron={false}
+      label={[request.employeeName, category, summary].join(', ')}
       onPress={selection?.onToggle ?? (() => openRequest(request))}
-    />
+    >
+      <CardHeading
+        leading={selection ? checkbox : <Avatar fullName={request.employeeName} />}
+        title={request.employeeName}
+        subtitle={subtitle}
+        badge={<Badge label={category} {...CATEGORY_APPEARANCE[request.category]} />}
+      />
+    </PressableRow>
   );
 }

@@ -1,10 +1,9 @@
 import type { Decision } from '@larkshift/domain/requests/contracts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { spacing } from '@/styles/tokens';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 
 interface DecisionButtonsProps {
   /** Tells apart the buttons of several requests for a screen reader. */
@@ -20,7 +19,7 @@ export function DecisionButtons({
 }: DecisionButtonsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={styles.row}>
+    <ButtonRow>
       {(['declined', 'approved'] as const).map((decision) => (
         <Button
           key={decision}
@@ -29,14 +28,8 @@ export function DecisionButtons({
           accessibilityLabel={name && t(`approvals.decisions.${decision}.actionFor`, { name })}
           disabled={disabled}
           onPress={() => onDecide(decision)}
-          style={styles.button}
         />
       ))}
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
-});

@@ -9,10 +9,11 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useDecideRequests } from '@/hooks/approvals/useDecideRequests';
-import { describeViolation } from '@/hooks/feedback/describeError';
 import { showSuccess } from '@/hooks/feedback/outcomeFeedback';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
-import { useRequestSummary } from '@/hooks/requests/useRequestSummary';
+
+import { DecisionFailures } from './DecisionFailures';
+import { RequestLine } from './RequestLine';
 
 const MAX_LISTED_REQUEST_COUNT = 3;
 
@@ -21,18 +22,6 @@ const commentSchema = decideRequestContract.input.pick({ comment: true });
 export interface PendingDecision {
   requests: EmployeeRequest[];
   decision: Decision;
-}
-
-function RequestLine({ request, error }: { request: EmployeeRequest; error?: string }): ReactNode {
-  const { t } = useTranslation();
-  const summary = useRequestSummary(request, 'short');
-  return (
-    <Text color="muted">
-      <Text variant="bodyStrong">{request.employeeName}</Text>
-      {`\n${t(`common.categories.${request.category}`)} · ${summary}`}
-      {error !== undefined && <Text color="danger">{`\n${error}`}</Text>}
-    </Text>
-  );
 }
 
 export function DecisionSheet({
@@ -44,6 +33,7 @@ export function DecisionSheet({
   const { control, handleSubmit } = useSchemaForm(commentSchema, { comment: '' });
   const mutation = useDecideRequests();
   const count = requests.length;
+  const moreCount = count - MAX_LISTED_REQUEST_COUNT;
 
   const submitDecision = handleSubmit(({ comment }) =>
     mutation.mutate(
@@ -60,23 +50,34 @@ export function DecisionSheet({
 
   const failures = mutation.data?.failures ?? [];
   if (failures.length > 0) {
-    const counts = { decidedCount: count - failures.length, totalCount: count };
     return (
-      <Sheet title={t('approvals.partialTitle')} onClose={onClose}>
-        <Text>{t('approvals.partialMessage', counts)}</Text>
-        {requests.map((request) => {
-          const failure = failures.find(({ requestId }) => requestId === request.id);
-          const error = failure && describeViolation(failure.violation);
-          return error && <RequestLine key={request.id} request={request} error={error} />;
-        })}
-        <Button label={t('common.done')} onPress={onClose} />
+      <Sheet
+        title={t('approvals.partialTitle')}
+        onClose={onClose}
+        footer={<Button label={t('common.done')} onPress={onClose} />}
+      >
+        <DecisionFailures requests={requests} failures={failures} />
       </Sheet>
     );
   }
 
-  const moreCount = count - MAX_LISTED_REQUEST_COUNT;
   return (
-    <Sheet title={t(`approvals.decisions.${decision}.title`, { count })} onClose={onClose}>
+    <Sheet
+      title={t(`approvals.decisions.${decision}.title`, { count })}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorBanner error={mutation.error} />
+          <Button
+            label={t(`approvals.decisions.${decision}.confirm`, { count })}
+            variant={decision === 'approved' ? 'filled' : 'danger'}
+            isLoading={mutation.isPending}
+            onPress={submitDecision}
+          />
+          <Button label={t('common.cancel')} variant="tinted" onPress={onClose} />
+        </>
+      }
+    >
       {requests.slice(0, MAX_LISTED_REQUEST_COUNT).map((request) => (
         <RequestLine key={request.id} request={request} />
       ))}
@@ -88,14 +89,6 @@ export function DecisionSheet({
         placeholder={t('approvals.commentPlaceholder')}
         multiline
       />
-      <ErrorBanner error={mutation.error} />
-      <Button
-        label={t(`approvals.decisions.${decision}.confirm`, { count })}
-        variant={decision === 'approved' ? 'filled' : 'danger'}
-        isLoading={mutation.isPending}
-        onPress={submitDecision}
-      />
-      <Button label={t('common.cancel')} variant="tinted" onPress={onClose} />
     </Sheet>
   );
 }

@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { showSuccess } from '@/hooks/feedback/outcomeFeedback';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useCallableMutation } from '@/hooks/queries/useServerMutation';
+
+import { ReasonField } from './ReasonField';
 
 interface RevokeLeaveSheetProps {
   request: EmployeeRequest;
@@ -39,13 +40,7 @@ export function RevokeLeaveSheet({ request, onClose }: RevokeLeaveSheetProps): R
       onConfirm={revokeLeave}
       onClose={onClose}
     >
-      <FormTextField
-        control={control}
-        name="reason"
-        label={t('approvals.amend.reason')}
-        placeholder={t('approvals.amend.reasonPlaceholder')}
-        multiline
-      />
+      <ReasonField control={control} name="reason" />
     </ConfirmSheet>
   );
 }

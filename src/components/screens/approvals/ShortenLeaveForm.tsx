@@ -5,13 +5,14 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateFieldRow } from '@/components/screens/requests/DateFieldRow';
+import { DateFieldRow } from '@/components/ui/DateFieldRow';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useCallableMutation } from '@/hooks/queries/useServerMutation';
+
+import { ReasonField } from './ReasonField';
 
 export function ShortenLeaveForm({ request }: { request: EmployeeRequest }): ReactNode {
   const { t } = useTranslation();
@@ -51,13 +52,7 @@ export function ShortenLeaveForm({ request }: { request: EmployeeRequest }): Rea
           />
         ))}
       </Section>
-      <FormTextField
-        control={control}
-        name="reason"
-        label={t('approvals.amend.reason')}
-        placeholder={t('approvals.amend.reasonPlaceholder')}
-        multiline
-      />
+      <ReasonField control={control} name="reason" />
     </FormScreen>
   );
 }

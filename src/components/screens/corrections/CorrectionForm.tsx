@@ -3,56 +3,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { DateTimeButton } from '@/components/ui/DateTimeButton';
-import { FieldRow } from '@/components/ui/FieldRow';
+import { DateFieldRow } from '@/components/ui/DateFieldRow';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Switch } from '@/components/ui/Switch';
-import { type CorrectionFormState, useCorrectionForm } from '@/hooks/corrections/useCorrectionForm';
+import { ViolationBanner } from '@/components/ui/ViolationBanner';
+import { useCorrectionForm } from '@/hooks/corrections/useCorrectionForm';
+import { formatDuration } from '@/i18n/formatters';
 
 import { StillSendingNotice } from '../requests/StillSendingNotice';
-import { CorrectionOutcome } from './CorrectionOutcome';
-import { CorrectionTimeFields } from './CorrectionTimeFields';
+import { CorrectionOptions } from './CorrectionOptions';
+import { CorrectionTimeRows } from './CorrectionTimeRows';
 import { RecordedDay } from './RecordedDay';
-
-function DayFields({
-  date,
-  didNotWork,
-  day,
-  isOwn,
-  changeChoices,
-}: CorrectionFormState): ReactNode {
-  const { t } = useTranslation();
-  const { countedEvents = [], rejectedEvents = [] } = day.data ?? {};
-  const voidLabel = t(isOwn ? 'corrections.voidOwn' : 'corrections.didNotWork');
-  return (
-    <Section title={t('corrections.corrected')}>
-      <FieldRow label={t('corrections.date')}>
-        <DateTimeButton
-          mode="date"
-          label={t('corrections.date')}
-          value={date}
-          onChange={(newDate) => {
-            if (newDate !== date)
-              changeChoices({ date: newDate, didNotWork: false, editedTimes: null });
-          }}
-        />
-      </FieldRow>
-      {countedEvents.length + rejectedEvents.length > 0 && (
-        <FieldRow label={voidLabel}>
-          <Switch
-            label={voidLabel}
-            value={didNotWork}
-            onChange={(value) => changeChoices({ didNotWork: value })}
-          />
-        </FieldRow>
-      )}
-    </Section>
-  );
-}
 
 interface CorrectionFormProps {
   employee: Employee;
@@ -63,41 +27,55 @@ export function CorrectionForm({ employee, initialDate }: CorrectionFormProps): 
   const { t } = useTranslation();
   const form = useCorrectionForm(employee, initialDate);
   const { date, evaluation, isOwn, submission } = form;
+  const isValid = evaluation?.violation === null;
+  const hasOpenSession = evaluation?.violation?.code === 'correction_open_session';
 
   return (
     <FormScreen
       title={t('corrections.title')}
       submitLabel={t(isOwn ? 'corrections.send' : 'corrections.saveForEmployee')}
       onSubmit={form.submitForm}
-      isSubmitDisabled={!evaluation || evaluation.violation !== null}
-      isDirty={form.isDirty}
+      isSubmitDisabled={!isValid}
+      isDirty={form.isDirty && !submission.isStillSending}
       mutation={submission}
       successMessage={t(isOwn ? 'corrections.sent' : 'corrections.savedForEmployee')}
       footer={
         <>
+          <ViolationBanner violation={evaluation?.violation ?? null} />
           <StillSendingNotice isVisible={submission.isStillSending} />
-          {evaluation && <CorrectionOutcome evaluation={evaluation} isOwn={isOwn} />}
         </>
       }
     >
       {!isOwn && (
         <Banner
-          tone="info"
+          tone="primary"
           icon="person-outline"
           message={t('corrections.onBehalf', { name: employee.fullName })}
         />
       )}
       <QueryView result={form.day} skeleton={<Skeleton rowCount={2} />}>
-        {(day) => <RecordedDay date={date} day={day} />}
+        {(day) => (
+          <RecordedDay
+            employeeId={employee.id}
+            date={date}
+            day={day}
+            hasOpenSession={hasOpenSession}
+          />
+        )}
       </QueryView>
-      <DayFields {...form} />
-      {evaluation && !form.didNotWork && (
-        <CorrectionTimeFields
-          date={date}
-          times={evaluation.times}
-          onChange={(editedTimes) => form.changeChoices({ editedTimes })}
-        />
-      )}
+      <Section
+        title={t('corrections.corrected')}
+        detail={isValid ? formatDuration(evaluation.workedMinutes) : undefined}
+      >
+        <DateFieldRow label={t('corrections.date')} value={date} onChange={form.changeDate} />
+        {evaluation && !form.didNotWork && (
+          <CorrectionTimeRows
+            times={evaluation.times}
+            onChange={(editedTimes) => form.changeChoices({ editedTimes })}
+          />
+        )}
+      </Section>
+      <CorrectionOptions form={form} />
       <FormTextField
         control={form.control}
         name="note"
@@ -105,6 +83,15 @@ export function CorrectionForm({ employee, initialDate }: CorrectionFormProps): 
         placeholder={t('corrections.reasonPlaceholder')}
         multiline
       />
+      {isValid && (
+        <Banner
+          tone="primary"
+          icon="time-outline"
+          message={t(isOwn ? 'corrections.result' : 'corrections.resultOnBehalf', {
+            minutes: evaluation.workedMinutes,
+          })}
+        />
+      )}
     </FormScreen>
   );
 }

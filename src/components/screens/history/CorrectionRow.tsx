@@ -1,13 +1,14 @@
 import type { EmployeeRequest } from '@larkshift/domain/requests/employeeRequest';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { describeCorrectionTrail } from '@/hooks/history/describeDay';
+import { CardHeading } from '@/components/ui/CardHeading';
+import { PressableRow } from '@/components/ui/PressableRow';
+import { Text } from '@/components/ui/Text';
+import { describeCorrection } from '@/hooks/history/describeCorrection';
 import { useDayTimeFormatter } from '@/hooks/history/useDayTimeFormatter';
+import { useOpenRequest } from '@/hooks/requests/useOpenRequest';
 import { useSession } from '@/hooks/session/useSession';
-import { useFormatters } from '@/hooks/time/useFormatters';
 
 import { RequestStatusBadge } from '../requests/RequestStatusBadge';
 
@@ -15,23 +16,19 @@ import { RequestStatusBadge } from '../requests/RequestStatusBadge';
 export function CorrectionRow({ request }: { request: EmployeeRequest }): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useSession().company;
-  const { formatTime } = useFormatters();
   const formatDayTime = useDayTimeFormatter();
-  const { correction, startDate: date, status } = request;
-  const title = correction
-    ? `${formatDayTime(correction.start, date)} – ${formatDayTime(correction.end, date)}`
-    : t('corrections.didNotWork');
-  const lines = [
-    t('history.day.reason', { text: request.note }),
-    ...describeCorrectionTrail(t, request, { timezone, formatTime }),
-  ];
+  const openRequest = useOpenRequest();
+  const { status } = request;
+  const { times, details } = describeCorrection(t, request, { timezone, formatDayTime });
   return (
-    <ListRow
-      title={title}
-      subtitle={lines.join('\n')}
-      trailing={<RequestStatusBadge status={status} />}
-      accessibilityLabel={[title, t(`requests.status.${status}`), ...lines].join(', ')}
-      onPress={() => router.push(`/requests/${request.id}`)}
-    />
+    <PressableRow
+      label={[times, t(`requests.status.${status}`), ...details].join(', ')}
+      onPress={() => openRequest(request)}
+    >
+      <CardHeading title={times} badge={<RequestStatusBadge status={status} />} />
+      <Text variant="detail" color="muted">
+        {details.join('\n')}
+      </Text>
+    </PressableRow>
   );
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { Section } from '@/components/ui/Section';
 import { useActivities, useCenters } from '@/hooks/company/useCompanyRecords';
-import { describeDayLeave } from '@/hooks/history/describeDay';
+import { describeDayLeave } from '@/hooks/history/describeLeaveDays';
 import { useFormatters } from '@/hooks/time/useFormatters';
 import { formatDuration } from '@/i18n/formatters';
 

@@ -10,7 +10,6 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useCorrectionLink } from '@/hooks/corrections/useCorrectionLink';
 import { useDayEntries } from '@/hooks/history/useDayEntries';
 import { useMonthHistory } from '@/hooks/history/useMonthHistory';
-import { useUnsentEventsOf } from '@/hooks/history/useUnsentEventsOf';
 import { combineQueryResults } from '@/hooks/queries/queryResult';
 import { useFormatters } from '@/hooks/time/useFormatters';
 import { capitalizeText } from '@/i18n/formatters';
@@ -20,13 +19,12 @@ import { DayOverview } from './DayOverview';
 import { DayVersions } from './DayVersions';
 import { ViewedPerson } from './ViewedPerson';
 
-export function DayHistoryView({
-  employee,
-  date,
-}: {
+interface DayHistoryViewProps {
   employee: Employee;
   date: string;
-}): ReactNode {
+}
+
+export function DayHistoryView({ employee, date }: DayHistoryViewProps): ReactNode {
   const { formatDate } = useFormatters();
   const correctionLink = useCorrectionLink(employee);
   const monthResult = useMonthHistory(employee, getDateMonth(date));
@@ -34,7 +32,6 @@ export function DayHistoryView({
     month: monthResult,
     entries: useDayEntries(employee, date),
   });
-  const unsentEvents = useUnsentEventsOf(employee).filter((event) => event.workDate === date);
 
   const { summary, timesheet = null, corrections = [] } = monthResult.data ?? {};
   const day = summary?.days.find((candidate) => candidate.date === date);
@@ -58,7 +55,6 @@ export function DayHistoryView({
             <>
               <DayVersions
                 entries={entries}
-                unsentEvents={unsentEvents}
                 corrections={corrections.filter((request) => request.startDate === date)}
               />
               {day && <DayDetails day={day} timesheet={timesheet} shifts={entries.shifts} />}

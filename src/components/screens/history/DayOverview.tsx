@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
+import { BadgeRow } from '@/components/ui/BadgeRow';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 
-import { BadgeRow } from './BadgeRow';
 import { DayFlagBadge } from './DayFlagBadge';
 import { WorkedFigures } from './WorkedFigures';
 

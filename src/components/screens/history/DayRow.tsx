@@ -4,15 +4,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
+import { BadgeRow } from '@/components/ui/BadgeRow';
 import { DateTile } from '@/components/ui/DateTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { describeDayLeave } from '@/hooks/history/describeDay';
+import { describeDayLeave } from '@/hooks/history/describeLeaveDays';
 import { type DayTimeFormatter, useDayTimeFormatter } from '@/hooks/history/useDayTimeFormatter';
 import { useFormatters } from '@/hooks/time/useFormatters';
 import { formatDuration } from '@/i18n/formatters';
 
-import { BadgeRow } from './BadgeRow';
 import { DayFlagBadge } from './DayFlagBadge';
 
 function describeTitle(t: TFunction, day: DaySummary, formatDayTime: DayTimeFormatter): string {

@@ -1,4 +1,3 @@
-import type { ClockEvent } from '@larkshift/domain/clock/clockEvent';
 import type { EmployeeRequest } from '@larkshift/domain/requests/employeeRequest';
 import { getLocalDate } from '@larkshift/domain/time/wallClock';
 import type { ReactNode } from 'react';
@@ -14,7 +13,6 @@ import { CorrectionRow } from './CorrectionRow';
 
 interface DayVersionsProps {
   entries: DayEntries;
-  unsentEvents: ClockEvent[];
   /** The date's corrections, oldest first. */
   corrections: EmployeeRequest[];
 }
@@ -24,10 +22,10 @@ function renderEventRows(events: DayEntries['supersededEvents'], isUnsent = fals
 }
 
 /** Everything ever recorded for one day: what counts first, then each earlier version. */
-export function DayVersions({ entries, unsentEvents, corrections }: DayVersionsProps): ReactNode {
+export function DayVersions({ entries, corrections }: DayVersionsProps): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useSession().company;
-  const { countedEvents, rejectedEvents, supersededEvents } = entries;
+  const { countedEvents, rejectedEvents, supersededEvents, unsentEvents } = entries;
   const requests = corrections.filter(({ status }) => status !== 'cancelled').reverse();
 
   return (

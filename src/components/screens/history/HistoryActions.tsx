@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCorrectionLink } from '@/hooks/corrections/useCorrectionLink';
 import type { MonthHistory } from '@/hooks/history/useMonthHistory';
-import { useShareStatement } from '@/hooks/history/useShareStatement';
+import { useShareStatement } from '@/hooks/statement/useShareStatement';
 
 interface HistoryActionsProps {
   employee: Employee;

@@ -1,6 +1,5 @@
 import type { Employee } from '@larkshift/domain/employees/employee';
 import { getDateMonth } from '@larkshift/domain/time/calendarDates';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,8 +10,9 @@ import { GroupedList } from '@/components/ui/GroupedList';
 import { MonthStepper } from '@/components/ui/PeriodStepper';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { useEmployeeUnsentEvents } from '@/hooks/history/useEmployeeUnsentEvents';
 import { useMonthHistory } from '@/hooks/history/useMonthHistory';
-import { useUnsentEventsOf } from '@/hooks/history/useUnsentEventsOf';
+import { useOpenDay } from '@/hooks/history/useOpenDay';
 import { mapQueryResult } from '@/hooks/queries/queryResult';
 import { useToday } from '@/hooks/time/useCurrentTime';
 import { useFormatters } from '@/hooks/time/useFormatters';
@@ -37,11 +37,10 @@ export function MonthHistoryView({ employee, initialMonth }: MonthHistoryViewPro
   const [month, setMonth] = useState(initialMonth);
   const result = useMonthHistory(employee, month);
   const history = result.status === 'ready' ? result.data : undefined;
-  const unsentCount = useUnsentEventsOf(employee).filter(
+  const unsentCount = useEmployeeUnsentEvents(employee).filter(
     (event) => getDateMonth(event.workDate) === month,
   ).length;
-  const openDay = (date: string): void =>
-    router.push({ pathname: '/history/[date]', params: { date, employeeId: employee.id } });
+  const openDay = useOpenDay(employee, Boolean(history?.timesheet));
 
   const header = (
     <>
@@ -77,7 +76,7 @@ export function MonthHistoryView({ employee, initialMonth }: MonthHistoryViewPro
             day={day}
             timezone={history?.summary.timezone}
             isToday={day.date === today}
-            onPress={() => openDay(day.date)}
+            onPress={() => openDay(day)}
           />
         )}
         empty={

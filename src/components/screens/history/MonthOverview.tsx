@@ -2,20 +2,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
-import { describeMonthLeave } from '@/hooks/history/describeDay';
+import { BadgeRow } from '@/components/ui/BadgeRow';
+import { describeMonthLeave } from '@/hooks/history/describeLeaveDays';
 import type { MonthHistory } from '@/hooks/history/useMonthHistory';
 
-import { BadgeRow } from './BadgeRow';
 import { WorkedBarChart } from './WorkedBarChart';
 import { WorkedFigures } from './WorkedFigures';
 
 export function MonthOverview({ summary, timesheet }: MonthHistory): ReactNode {
   const { t } = useTranslation();
-  const { nightMinutes, holidayMinutes } = summary.totals;
+  const { workedMinutes, scheduledToDateMinutes, nightMinutes, holidayMinutes } = summary.totals;
   return (
     <>
       <WorkedFigures {...summary.totals} />
-      <WorkedBarChart summary={summary} />
+      {workedMinutes + scheduledToDateMinutes > 0 && <WorkedBarChart summary={summary} />}
       <BadgeRow>
         {timesheet && <Badge tone="muted" icon="lock-closed-outline" label={t('history.closed')} />}
         {nightMinutes > 0 && (

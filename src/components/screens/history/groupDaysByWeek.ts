@@ -2,6 +2,7 @@ import type { DaySummary, MonthSummary } from '@larkshift/domain/history/monthSu
 import { getMonthRange, getWeekRange } from '@larkshift/domain/time/calendarDates';
 
 import type { ListSection } from '@/components/ui/GroupedList';
+import { listElapsedDays } from '@/hooks/history/listElapsedDays';
 import type { Formatters } from '@/hooks/time/useFormatters';
 import { formatDuration } from '@/i18n/formatters';
 
@@ -12,13 +13,13 @@ export function groupDaysByWeek(
   { firstWeekday, formatDateRange }: Formatters,
 ): ListSection<DaySummary>[] {
   const month = getMonthRange(summary.month);
-  // A clock-in shortly before midnight can belong to tomorrow's shift.
-  const days = summary.days.filter((day) => day.date <= today || day.sessionCount > 0).reverse();
+  const days = listElapsedDays(summary, today).reverse();
   const getWeekStart = (date: string): string => getWeekRange(date, firstWeekday).startDate;
 
   return [...new Set(days.map((day) => getWeekStart(day.date)))].map((weekStart) => {
     const { endDate } = getWeekRange(weekStart, firstWeekday);
     const items = days.filter((day) => getWeekStart(day.date) === weekStart);
+    const minutes = items.reduce((total, day) => total + day.workedMinutes, 0);
     const range = {
       startDate: weekStart < month.startDate ? month.startDate : weekStart,
       endDate: endDate > month.endDate ? month.endDate : endDate,
@@ -26,7 +27,7 @@ export function groupDaysByWeek(
     return {
       key: weekStart,
       title: formatDateRange(range, 'long'),
-      detail: formatDuration(items.reduce((total, day) => total + day.workedMinutes, 0)),
+      detail: minutes > 0 ? formatDuration(minutes) : undefined,
       items,
     };
   });

@@ -1,11 +1,10 @@
-import { filterHolidaysByCenter } from '@larkshift/domain/holidays/holiday';
+import { filterHolidaysByEmployee } from '@larkshift/domain/holidays/filterHolidaysByEmployee';
 import { haveCommonDate } from '@larkshift/domain/requests/dateRanges';
 import {
   getDateMonth,
   getDateYear,
   getMonthRange,
   isDateInRange,
-  listDates,
 } from '@larkshift/domain/time/calendarDates';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -14,7 +13,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MonthCalendar } from '@/components/ui/MonthCalendar';
-import type { CalendarMark } from '@/components/ui/MonthCalendarDay';
 import { QueryView } from '@/components/ui/QueryView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useHolidays } from '@/hooks/company/useCompanyRecords';
@@ -25,6 +23,7 @@ import { useToday } from '@/hooks/time/useCurrentTime';
 import { useFormatters } from '@/hooks/time/useFormatters';
 
 import { AbsenceList } from './AbsenceList';
+import { buildAbsenceMarks } from './buildAbsenceMarks';
 
 export function AbsenceCalendar(): ReactNode {
   const { t } = useTranslation();
@@ -39,24 +38,10 @@ export function AbsenceCalendar(): ReactNode {
   const result = combineQueryResults({
     requests: useLeaveRequests(employee, monthRange),
     holidays: mapQueryResult(useHolidays(getDateYear(month)), (holidays) =>
-      filterHolidaysByCenter(holidays, employee.defaultCenterId),
+      filterHolidaysByEmployee(holidays, employee),
     ),
   });
-
-  const approvedMark: CalendarMark = { tone: 'success', label: t('requests.status.approved') };
-  const pendingMark: CalendarMark = { tone: 'warning', label: t('requests.status.pending') };
-  const holidayMark: CalendarMark = { tone: 'muted', label: t('requests.calendar.holiday') };
-  const marksByDate: Record<string, CalendarMark[]> = {};
-  for (const { date, name } of result.data?.holidays ?? []) {
-    (marksByDate[date] ??= []).push({ ...holidayMark, label: name });
-  }
-  for (const request of result.data?.requests ?? []) {
-    const { tone, label } = request.status === 'approved' ? approvedMark : pendingMark;
-    const mark = { tone, label: `${t(`common.categories.${request.category}`)}, ${label}` };
-    // A vacation is marked where it uses the balance; other leave also covers days off.
-    const dates = request.category === 'vacation' ? request.countedDates : listDates(request);
-    for (const date of dates) (marksByDate[date] ??= []).push(mark);
-  }
+  const { marksByDate, legend } = buildAbsenceMarks(t, result.data);
 
   return (
     <>
@@ -70,7 +55,7 @@ export function AbsenceCalendar(): ReactNode {
           marksByDate={marksByDate}
           selectedDate={selectedDate}
           onSelectDate={(date) => setSelectedDate(date === selectedDate ? null : date)}
-          legend={[approvedMark, pendingMark, holidayMark]}
+          legend={legend}
         />
       </Card>
       <QueryView result={result} skeleton={<Skeleton rowCount={2} />}>

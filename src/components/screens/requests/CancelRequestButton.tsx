@@ -5,19 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { showSuccess } from '@/hooks/feedback/outcomeFeedback';
-import { useCancelRequest } from '@/hooks/requests/useRequest';
+import { useServerMutation } from '@/hooks/queries/useServerMutation';
+import { cancelRequest } from '@/services/requests.service';
 
 /** The sheet outlives the button, so that it can report a decision that came first. */
 export function CancelRequestButton({ request }: { request: EmployeeRequest }): ReactNode {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const cancellation = useCancelRequest();
+  const cancellation = useServerMutation(cancelRequest);
 
   const closeSheet = (): void => {
     setIsConfirming(false);
     cancellation.reset();
   };
-  const cancelRequest = (): void =>
+  const confirmCancellation = (): void =>
     cancellation.mutate(request.id, {
       onSuccess: () => {
         showSuccess(t('requests.detail.cancelled'));
@@ -42,7 +43,7 @@ export function CancelRequestButton({ request }: { request: EmployeeRequest }): 
           cancelLabel={t('requests.detail.keep')}
           isDestructive
           mutation={cancellation}
-          onConfirm={cancelRequest}
+          onConfirm={confirmCancellation}
           onClose={closeSheet}
         />
       )}

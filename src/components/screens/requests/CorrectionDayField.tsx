@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DateFieldRow } from '@/components/ui/DateFieldRow';
 import { Section } from '@/components/ui/Section';
-
-import { DateFieldRow } from './DateFieldRow';
 
 interface CorrectionDayFieldProps {
   value: string;

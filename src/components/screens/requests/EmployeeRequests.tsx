@@ -19,8 +19,7 @@ import { RequestList } from './RequestList';
 export function EmployeeRequests({ employee }: { employee: Employee }): ReactNode {
   const { t } = useTranslation();
   const [year, setYear] = useState(getDateYear(useToday()));
-  const openForm = (category: 'vacation' | 'correction'): void =>
-    router.push({ pathname: '/requests/new', params: { employeeId: employee.id, category } });
+  const params = { employeeId: employee.id };
 
   return (
     <RequestList
@@ -32,13 +31,13 @@ export function EmployeeRequests({ employee }: { employee: Employee }): ReactNod
           <Section>
             <ListRow
               leading={<IconTile {...CATEGORY_APPEARANCE.vacation} />}
-              title={t('requests.employee.fileLeave')}
-              onPress={() => openForm('vacation')}
+              title={t('requests.fileLeave')}
+              onPress={() => router.push({ pathname: '/requests/new', params })}
             />
             <ListRow
               leading={<IconTile {...CATEGORY_APPEARANCE.correction} />}
-              title={t('requests.employee.fileCorrection')}
-              onPress={() => openForm('correction')}
+              title={t('corrections.file')}
+              onPress={() => router.push({ pathname: '/corrections/new', params })}
             />
           </Section>
         </>

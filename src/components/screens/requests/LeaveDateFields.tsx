@@ -2,11 +2,9 @@ import type { LeaveDraft } from '@larkshift/domain/requests/recountLeave';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/components/ui/FieldRow';
+import { DateFieldRow } from '@/components/ui/DateFieldRow';
 import { Section } from '@/components/ui/Section';
-import { Switch } from '@/components/ui/Switch';
-
-import { DateFieldRow } from './DateFieldRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 
 export type LeaveDates = Omit<LeaveDraft, 'category'>;
 
@@ -38,13 +36,11 @@ export function LeaveDateFields({ value, onChange }: LeaveDateFieldsProps): Reac
           onChange={(date) => onChange({ ...value, endDate: date })}
         />
       )}
-      <FieldRow label={t('requests.form.halfDay')}>
-        <Switch
-          label={t('requests.form.halfDay')}
-          value={halfDay}
-          onChange={(isOn) => onChange({ startDate, endDate: startDate, halfDay: isOn })}
-        />
-      </FieldRow>
+      <SwitchRow
+        label={t('requests.form.halfDay')}
+        value={halfDay}
+        onChange={(isOn) => onChange({ startDate, endDate: startDate, halfDay: isOn })}
+      />
     </Section>
   );
 }

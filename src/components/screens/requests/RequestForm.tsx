@@ -2,18 +2,18 @@ import type { Employee } from '@larkshift/domain/employees/employee';
 import { isLeaveCategory, REQUEST_CATEGORIES } from '@larkshift/domain/requests/employeeRequest';
 import { requestFormSchema, type RequestFormValues } from '@larkshift/domain/requests/requestForm';
 import { addDaysToDate } from '@larkshift/domain/time/calendarDates';
-import { ViolationError } from '@larkshift/domain/violations/violation';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentField } from '@/components/screens/files/AttachmentField';
-import { Banner, ErrorBanner } from '@/components/ui/Banner';
+import { Banner } from '@/components/ui/Banner';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
+import { ViolationBanner } from '@/components/ui/ViolationBanner';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useLeaveCheck } from '@/hooks/requests/useLeaveCheck';
 import { useSubmitRequest } from '@/hooks/requests/useSubmitRequest';
@@ -39,9 +39,9 @@ export function RequestForm({ employee, defaultValues }: RequestFormProps): Reac
     requestFormSchema,
     defaultValues,
   );
-  const [category, startDate, endDate, halfDay] = useWatch({
+  const [category, startDate, endDate, halfDay, note] = useWatch({
     control,
-    name: ['category', 'startDate', 'endDate', 'halfDay'],
+    name: ['category', 'startDate', 'endDate', 'halfDay', 'note'],
   });
   const [attachment, setAttachment] = useState<LocalFile | null>(null);
   const [correctionDate, setCorrectionDate] = useState(addDaysToDate(useToday(), -1));
@@ -54,7 +54,8 @@ export function RequestForm({ employee, defaultValues }: RequestFormProps): Reac
   // Once stored, the request would be reported as overlapping itself.
   const isSubmitted = submitter.isPending || submitter.isSuccess;
   const violation = isLeave && !isSubmitted ? leaveCheck.violation : null;
-  const hasInput = formState.isDirty || attachment !== null;
+  // The correction form replaces this one, which loses a note or a file entered for another category.
+  const hasInput = attachment !== null || (isCorrection ? note !== '' : formState.isDirty);
   const submitLabel = t(isOwn ? 'requests.form.send' : 'requests.form.file');
 
   const changeDates = (dates: LeaveDates): void => {
@@ -77,12 +78,12 @@ export function RequestForm({ employee, defaultValues }: RequestFormProps): Reac
       submitLabel={isCorrection ? t('requests.form.continue') : submitLabel}
       onSubmit={isCorrection ? openCorrectionForm : submitForm}
       isSubmitDisabled={violation !== null}
-      isDirty={hasInput && !isCorrection && !submitter.isStillSending}
+      isDirty={hasInput && !submitter.isStillSending}
       mutation={{ ...submitter, error: violation ? null : submitter.error }}
       successMessage={t(isOwn ? 'requests.form.sent' : 'requests.form.filed')}
       footer={
         <>
-          <ErrorBanner error={violation && new ViolationError(violation.code, violation.params)} />
+          <ViolationBanner violation={violation} />
           <StillSendingNotice isVisible={submitter.isStillSending} />
         </>
       }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { useOpenRequest } from '@/hooks/requests/useRequest';
+import { useOpenRequest } from '@/hooks/requests/useOpenRequest';
 import { useRequestSummary } from '@/hooks/requests/useRequestSummary';
 
 import { CATEGORY_APPEARANCE } from './categoryAppearance';

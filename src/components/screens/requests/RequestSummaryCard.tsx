@@ -1,16 +1,15 @@
 import { type EmployeeRequest, isLeaveCategory } from '@larkshift/domain/requests/employeeRequest';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { LeaveImpact } from '@/components/screens/approvals/LeaveImpact';
 import { CorrectionComparison } from '@/components/screens/corrections/CorrectionComparison';
 import { Card } from '@/components/ui/Card';
+import { CardHeading } from '@/components/ui/CardHeading';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useRequestSummary } from '@/hooks/requests/useRequestSummary';
 import { useSession } from '@/hooks/session/useSession';
-import { spacing } from '@/styles/tokens';
 
 import { CATEGORY_APPEARANCE } from './categoryAppearance';
 import { LeaveDayStrip } from './LeaveDayStrip';
@@ -32,18 +31,12 @@ export function RequestSummaryCard({
   const isCountedLeave = isLeaveCategory(category) && verified;
   return (
     <Card>
-      <View style={styles.header}>
-        <IconTile {...CATEGORY_APPEARANCE[category]} />
-        <View style={styles.titles}>
-          <Text variant="title">{t(`common.categories.${category}`)}</Text>
-          {!isOwn && employeeName !== '' && (
-            <Text variant="detail" color="muted">
-              {employeeName}
-            </Text>
-          )}
-        </View>
-        <RequestStatusBadge status={request.status} />
-      </View>
+      <CardHeading
+        leading={<IconTile {...CATEGORY_APPEARANCE[category]} />}
+        title={t(`common.categories.${category}`)}
+        subtitle={isOwn ? undefined : employeeName}
+        badge={<RequestStatusBadge status={request.status} />}
+      />
       {category !== 'documentation' && (
         <Text variant="heading" role="heading">
           {summary}
@@ -56,8 +49,3 @@ export function RequestSummaryCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1 },
-});

@@ -1,12 +1,14 @@
+import type { EmployeeRequest } from '@larkshift/domain/requests/employeeRequest';
 import { isNightShift } from '@larkshift/domain/shifts/isNightShift';
 import type { ScheduleDay } from '@larkshift/domain/shifts/scheduleDay';
 import type { Shift } from '@larkshift/domain/shifts/shift';
 import { endsNextDay, getShiftDetails } from '@larkshift/domain/shifts/shiftDetails';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { BadgeRow } from '@/components/ui/BadgeRow';
 import { DateTile } from '@/components/ui/DateTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowDivider } from '@/components/ui/Section';
@@ -16,13 +18,17 @@ import { useCenterNames } from '@/hooks/shifts/useCenterNames';
 import { useToday } from '@/hooks/time/useCurrentTime';
 import { useFormatters } from '@/hooks/time/useFormatters';
 import { formatDuration } from '@/i18n/formatters';
-import { spacing } from '@/styles/tokens';
+import type { Tone } from '@/styles/colors';
 
 import { describeLeave } from './describeLeave';
 
 interface ScheduleDayRowsProps {
   day: ScheduleDay;
   onPressShift?: (shift: Shift) => void;
+}
+
+function getLeaveTone({ status }: EmployeeRequest): Tone {
+  return status === 'pending' ? 'warning' : 'success';
 }
 
 function ShiftRow({
@@ -69,17 +75,10 @@ function ShiftRow({
         }
       >
         {shift.note !== '' && <Text variant="detail">{shift.note}</Text>}
-        {(leave ?? holiday) && (
-          <View style={styles.badges}>
-            {leave && (
-              <Badge
-                label={describeLeave(leave)}
-                tone={leave.status === 'pending' ? 'warning' : 'success'}
-              />
-            )}
-            {holiday && <Badge label={holiday.name} tone="muted" />}
-          </View>
-        )}
+        <BadgeRow>
+          {leave && <Badge label={describeLeave(leave)} tone={getLeaveTone(leave)} />}
+          {holiday && <Badge label={holiday.name} tone="muted" />}
+        </BadgeRow>
       </ListRow>
     </View>
   );
@@ -89,7 +88,7 @@ function FreeDayRow({ day: { date, leave, holiday } }: { day: ScheduleDay }): Re
   const { t } = useTranslation();
   const isToday = date === useToday();
   const badge = leave
-    ? ({ label: t('shifts.marks.leave'), tone: 'success' } as const)
+    ? ({ label: t('shifts.marks.leave'), tone: getLeaveTone(leave) } as const)
     : holiday && ({ label: t('shifts.marks.holiday'), tone: 'muted' } as const);
   return (
     <ListRow
@@ -111,7 +110,3 @@ export function ScheduleDayRows({ day, onPressShift }: ScheduleDayRowsProps): Re
     </Fragment>
   ));
 }
-
-const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: spacing.xs },
-});

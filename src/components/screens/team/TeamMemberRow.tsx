@@ -11,19 +11,18 @@ import {
   listDates,
 } from '@larkshift/domain/time/calendarDates';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { describeLeave } from '@/components/screens/shifts/describeLeave';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
-import { Text } from '@/components/ui/Text';
+import { CardHeading } from '@/components/ui/CardHeading';
+import { PressableRow } from '@/components/ui/PressableRow';
 import { useCenterNames } from '@/hooks/shifts/useCenterNames';
 import type { SchedulePeriod } from '@/hooks/team/useSchedulePeriod';
 import type { TeamMember } from '@/hooks/team/useTeamSchedule';
 import { useFormatters } from '@/hooks/time/useFormatters';
 import type { Tone } from '@/styles/colors';
-import { createStyles } from '@/styles/theme';
-import { spacing } from '@/styles/tokens';
 
 import { ScheduleCell } from './ScheduleCell';
 
@@ -61,7 +60,6 @@ export function TeamMemberRow({
   status,
   onPress,
 }: TeamMemberRowProps): ReactNode {
-  const styles = useStyles();
   const { firstWeekday, formatDate, formatTimeRange } = useFormatters();
   const getCenterName = useCenterNames();
   const { fullName } = member.employee;
@@ -83,44 +81,39 @@ export function TeamMemberRow({
     .map(describeDay);
 
   return (
-    <Pressable
-      role="button"
-      aria-label={[fullName, status?.label, ...dayTexts].filter(Boolean).join(', ')}
+    <PressableRow
+      label={[fullName, status?.label, ...dayTexts].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      <View style={styles.person}>
-        <Avatar fullName={fullName} />
-        <Text variant="title" style={styles.name}>
-          {fullName}
-        </Text>
-        {status && <Badge {...status} />}
+      <CardHeading
+        leading={<Avatar fullName={fullName} />}
+        title={fullName}
+        badge={status && <Badge {...status} />}
+      />
+      <View style={styles.weeks}>
+        {weeks.map((days, weekIndex) => (
+          <View key={weekIndex} style={styles.week}>
+            {days.map((day, dayIndex) => (
+              <View key={dayIndex} style={styles.column}>
+                {isDateInRange(day.date, range) && (
+                  <ScheduleCell
+                    day={day}
+                    groupCenterId={groupCenterId}
+                    isInMonth={unit === 'month'}
+                    isToday={day.date === today}
+                  />
+                )}
+              </View>
+            ))}
+          </View>
+        ))}
       </View>
-      {weeks.map((days, weekIndex) => (
-        <View key={weekIndex} style={styles.week}>
-          {days.map((day, dayIndex) => (
-            <View key={dayIndex} style={styles.column}>
-              {isDateInRange(day.date, range) && (
-                <ScheduleCell
-                  day={day}
-                  groupCenterId={groupCenterId}
-                  isInMonth={unit === 'month'}
-                  isToday={day.date === today}
-                />
-              )}
-            </View>
-          ))}
-        </View>
-      ))}
-    </Pressable>
+    </PressableRow>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  row: { gap: CELL_GAP, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  pressed: { backgroundColor: colors.mutedSoft },
-  person: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: 5 },
-  name: { flex: 1 },
+const styles = StyleSheet.create({
+  weeks: { gap: CELL_GAP },
   week: { flexDirection: 'row', gap: CELL_GAP },
   column: { flex: 1, flexDirection: 'row' },
-}));
+});

@@ -40,8 +40,6 @@ export const history = {
     clocksChanged: 'The clocks changed during this work. The total is the time that really passed.',
     approvedBy: 'Approved by {{name}} on {{date, date}} at {{time}}',
     declinedBy: 'Declined by {{name}} on {{date, date}} at {{time}}',
-    filedBy: 'Filed by {{name}}',
-    reason: '“{{text}}”',
   },
   statement: {
     share: 'Share monthly statement',

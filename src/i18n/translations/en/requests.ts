@@ -91,10 +91,7 @@ export const requests = {
     emptyDay: 'No absence or holiday on this day.',
     requestDay: 'Request leave from {{date}}',
   },
-  employee: {
-    fileLeave: 'File leave',
-    fileCorrection: 'File a correction',
-  },
+  fileLeave: 'File leave',
   adjustments: {
     title: 'Adjustments in {{year}}',
     add: 'Add adjustment',

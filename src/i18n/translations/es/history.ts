@@ -43,8 +43,6 @@ export const history: typeof en.history = {
       'Hubo cambio de hora durante la jornada. El total es el tiempo real transcurrido.',
     approvedBy: 'Aprobada por {{name}} el {{date, date}} a las {{time}}',
     declinedBy: 'Rechazada por {{name}} el {{date, date}} a las {{time}}',
-    filedBy: 'Presentada por {{name}}',
-    reason: '«{{text}}»',
   },
   statement: {
     share: 'Compartir el resumen mensual',

@@ -93,10 +93,7 @@ export const requests: typeof en.requests = {
     emptyDay: 'No hay ausencias ni festivos este día.',
     requestDay: 'Pedir días desde el {{date}}',
   },
-  employee: {
-    fileLeave: 'Registrar un permiso',
-    fileCorrection: 'Registrar una corrección',
-  },
+  fileLeave: 'Registrar un permiso',
   adjustments: {
     title: 'Ajustes de {{year}}',
     add: 'Añadir ajuste',

@@ -1,7 +1,7 @@
 import { dateSchema, idSchema } from '@larkshift/domain/records/fieldSchemas';
 import { requestDraftSchema } from '@larkshift/domain/requests/employeeRequest';
-import { getWorkCalendar } from '@larkshift/domain/requests/leaveRecords';
 import { findNextWorkingDate } from '@larkshift/domain/requests/requestForm';
+import { getWorkCalendar } from '@larkshift/domain/requests/workCalendar';
 import { getDateYear } from '@larkshift/domain/time/calendarDates';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';

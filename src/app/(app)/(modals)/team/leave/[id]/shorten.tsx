@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { ShortenLeaveForm } from '@/components/screens/approvals/ShortenLeaveForm';
 import { FormLoader } from '@/components/ui/FormLoader';
-import { useRequest } from '@/hooks/requests/useRequest';
+import { useLiveRecord } from '@/hooks/queries/useLiveQuery';
 import { useIdParam } from '@/hooks/useIdParam';
 
 function ShortenLeaveScreen({ requestId }: { requestId: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <FormLoader title={t('approvals.amend.shorten')} result={useRequest(requestId)}>
+    <FormLoader title={t('approvals.amend.shorten')} result={useLiveRecord('requests', requestId)}>
       {(request) => <ShortenLeaveForm request={request} />}
     </FormLoader>
   );

@@ -3,13 +3,13 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { showError } from '../feedback/outcomeFeedback';
+import { useDayTimeFormatter } from '../history/useDayTimeFormatter';
+import type { MonthHistory } from '../history/useMonthHistory';
 import { useSession } from '../session/useSession';
 import { useToday } from '../time/useCurrentTime';
 import { useFormatters } from '../time/useFormatters';
 import { useDependencies } from '../useDependencies';
 import { buildStatementHtml } from './buildStatementHtml';
-import { useDayTimeFormatter } from './useDayTimeFormatter';
-import type { MonthHistory } from './useMonthHistory';
 
 /** Renders the PDF on the phone, so it also works offline. */
 export function useShareStatement(

@@ -4,12 +4,15 @@ import type { TimesheetContent } from '@larkshift/domain/timesheets/timesheet';
 import type { TFunction } from 'i18next';
 
 import { capitalizeText, formatDuration, formatSignedDuration } from '@/i18n/formatters';
+import { formatTimezone } from '@/i18n/formatTimezone';
 
+import { describeCorrection } from '../history/describeCorrection';
+import { describeDayLeave, describeMonthLeave } from '../history/describeLeaveDays';
+import { listElapsedDays } from '../history/listElapsedDays';
+import type { DayTimeFormatter } from '../history/useDayTimeFormatter';
 import type { Formatters } from '../time/useFormatters';
-import { describeCorrectionTrail, describeDayLeave, describeMonthLeave } from './describeDay';
 import { type Html, renderHtml } from './renderHtml';
 import { STATEMENT_STYLES } from './statementStyles';
-import type { DayTimeFormatter } from './useDayTimeFormatter';
 
 const COLUMNS = ['date', 'start', 'end', 'breaks', 'worked', 'scheduled', 'notes'] as const;
 
@@ -21,7 +24,7 @@ interface Statement {
   isClosed: boolean;
   today: string;
   t: TFunction;
-  formatters: Pick<Formatters, 'language' | 'formatDate' | 'formatMonth' | 'formatTime'>;
+  formatters: Pick<Formatters, 'language' | 'formatDate' | 'formatMonth'>;
   formatDayTime: DayTimeFormatter;
 }
 
@@ -66,17 +69,13 @@ function renderTotals({ t, summary }: Statement): Html {
 
 function renderCorrections(statement: Statement): Html[] {
   const { t, formatters, formatDayTime, summary } = statement;
-  const trailFormat = { timezone: summary.timezone, formatTime: formatters.formatTime };
+  const format = { timezone: summary.timezone, formatDayTime };
   const rows = statement.corrections
     .filter((request) => request.status === 'approved')
     .map((request) => {
-      const { startDate: date, correction, note } = request;
-      const times = correction
-        ? `${formatDayTime(correction.start, date)} – ${formatDayTime(correction.end, date)}`
-        : t('corrections.didNotWork');
-      const trail = describeCorrectionTrail(t, request, trailFormat);
-      const details = [t('history.day.reason', { text: note }), ...trail].join(' · ');
-      return renderHtml`<tr>${renderCells([formatters.formatDate(date, 'medium'), times, details])}</tr>`;
+      const { times, details } = describeCorrection(t, request, format);
+      const date = formatters.formatDate(request.startDate, 'medium');
+      return renderHtml`<tr>${renderCells([date, times, details.join(' · ')])}</tr>`;
     });
   if (rows.length === 0) return [];
   return [renderHtml`<h2>${t('history.day.corrections')}</h2><table>${rows}</table>`];
@@ -85,7 +84,7 @@ function renderCorrections(statement: Statement): Html[] {
 /** Returns the monthly statement as one A4 document that loads no external resource. */
 export function buildStatementHtml(statement: Statement): string {
   const { t, formatters, person, summary, today } = statement;
-  const days = summary.days.filter((day) => day.date <= today || day.sessionCount > 0);
+  const days = listElapsedDays(summary, today);
   const totalCells = [
     t('history.statement.total'),
     '',
@@ -121,7 +120,7 @@ export function buildStatementHtml(statement: Statement): string {
   ${renderCorrections(statement)}
   <footer class="muted">
     <p>${t(statement.isClosed ? 'history.statement.final' : 'history.statement.provisional')}</p>
-    <p>${t('history.statement.footer', { timezone: summary.timezone, date: issueDate })}</p>
+    <p>${t('history.statement.footer', { timezone: formatTimezone(summary.timezone), date: issueDate })}</p>
   </footer>
 </body>
 </html>`.markup;

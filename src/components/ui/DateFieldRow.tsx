@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { DateTimeButton } from '@/components/ui/DateTimeButton';
-import { FieldRow } from '@/components/ui/FieldRow';
+import { DateTimeButton } from './DateTimeButton';
+import { FieldRow } from './FieldRow';
 
 interface DateFieldRowProps {
   label: string;
