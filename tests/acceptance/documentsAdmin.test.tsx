@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestCompany, createTestEmployee } from '../../dev/fixtures/records';
 import { UnreachableError } from '../../src/services/networkErrors';
@@ -122,9 +122,17 @@ test('HR assigns an unmatched payslip to an employee', async () => {
   await pressButton(/^scan\.pdf/);
   await pressButton('Choose employee');
   await selectOption(/^Lucía Moreno/);
-  await pressButton('Done');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
   await pressButton('Send 1 payslip');
   await waitFor(async () => expect(await listRecipientNames()).toEqual(['Lucía Moreno']));
+});
+
+test('leaving names the number of payslips that were not sent', async () => {
+  await pickPayslips([createPdfFile('14.pdf'), createPdfFile('scan.pdf')]);
+  await pressButton('Send 1 payslip');
+  await screen.findByText('1 payslip was sent.');
+  await pressButton('Cancel');
+  expect(await screen.findByText('Leave with 1 file not sent?')).toBeOnTheScreen();
 });
 
 test('a refused payslip is named and does not stop the others', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { createTestContext } from '../../dev/fixtures/context';
 import {
@@ -16,6 +17,7 @@ import { readRecord, runCallable } from '../support/serverRecords';
 import { enterText, openPath, pressButton, selectOption } from '../support/userActions';
 
 const SEARCH_LABEL = 'Search by name or ID';
+const VIEW_HEIGHT = 100;
 
 let company;
 let hr;
@@ -26,6 +28,8 @@ beforeEach(async () => {
   hr = await createTestEmployee(company, { fullName: 'Elena Ruiz', role: 'hr' });
   employee = await createTestEmployee(company, { employeeNo: 'E-0142' });
 });
+
+afterEach(() => jest.mocked(View.prototype.measureLayout).mockReset());
 
 async function openAsHr(path) {
   const app = await signInAs(company, hr);
@@ -39,17 +43,46 @@ function waitForNames(expectedNames) {
   return waitFor(() => expect(listNames()).toEqual(expectedNames));
 }
 
-test('finds one person among 1,000 by a surname typed without its accent', async () => {
+/** Stores records without accounts, which is much faster than createTestEmployee. */
+async function saveEmployees(fullNames) {
   const { db } = createTestContext();
   const batch = db.batch();
-  for (let index = 0; index < 1000; index += 1) {
-    const fullName = index === 999 ? 'Zoe Ibáñez' : `Agent ${index}`;
-    const person = buildTestEmployee(company, { fullName });
-    batch.set(getCollection(db, 'employees').doc(person.id), person);
+  for (const fullName of fullNames) {
+    const record = buildTestEmployee(company, { fullName });
+    batch.set(getCollection(db, 'employees').doc(record.id), record);
   }
   await batch.commit();
+}
+
+function listAgentNames(count) {
+  return Array.from({ length: count }, (_, index) => `Agent ${String(index).padStart(3, '0')}`);
+}
+
+function scrollToRow(rowIndex) {
+  const [visibleName] = screen.getAllByText(/^Agent \d+$/);
+  const contentOffset = { x: 0, y: rowIndex * VIEW_HEIGHT };
+  fireEvent.scroll(visibleName, { nativeEvent: { contentOffset } });
+}
+
+test('loads the next page each time the list is scrolled to its end', async () => {
+  // Jest has no layout engine, and FlashList needs sizes to find the end of the list.
+  jest
+    .mocked(View.prototype.measureLayout)
+    .mockImplementation((_view, onSuccess) => onSuccess(0, 0, 390, VIEW_HEIGHT));
+  await saveEmployees(listAgentNames(70));
   await openAsHr('/admin/employees');
-  await screen.findByText('Agent 0');
+  await screen.findByText('Agent 000');
+
+  scrollToRow(29);
+  await screen.findByText('Agent 030');
+  scrollToRow(59);
+  expect(await screen.findByText('Agent 060')).toBeOnTheScreen();
+});
+
+test('finds one person among 1,000 by a surname typed without its accent', async () => {
+  await saveEmployees([...listAgentNames(999), 'Zoe Ibáñez']);
+  await openAsHr('/admin/employees');
+  await screen.findByText('Agent 000');
   expect(screen.queryByText('Zoe Ibáñez')).toBeNull();
 
   await enterText(SEARCH_LABEL, 'ibanez');
@@ -86,6 +119,12 @@ test('shows a duplicate employee ID once, and keeps the form', async () => {
   await pressButton('Send invite');
   await screen.findByText('Lucía Moreno already has the employee ID E-0142.');
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Aitana Roig');
+});
+
+test('tells the only HR administrator how to get a manager to choose', async () => {
+  await openAsHr(`/admin/employees/${hr.id}/edit`);
+  await pressButton('Manager, None');
+  expect(await screen.findByText('No managers yet')).toBeOnTheScreen();
 });
 
 test('resends the invite of someone who has not signed in', async () => {

@@ -37,7 +37,7 @@ async function chooseCalendar(text) {
   const { phone } = await openHolidays();
   const base64 = Buffer.from(text).toString('base64');
   phone.filePicker.setNextFiles([{ name: 'holidays.ics', mimeType: 'text/calendar', base64 }]);
-  await pressButton('Import a calendar file');
+  await pressButton('Import');
   await pressButton(/^Choose a calendar file/);
 }
 

@@ -71,6 +71,19 @@ test('explains a break that is as long as the shift', async () => {
   expect(await screen.findByText('The break must be shorter than the shift.')).toBeOnTheScreen();
 });
 
+test('adds a center from the form when none can be chosen', async () => {
+  await saveRecord('centers', { ...fixture.center, archived: true });
+  openAssignForm();
+  await pressButton('Center, Add a work center');
+  await enterText('Name', 'Depot');
+  await enterText('Coordinates', '39.5, -0.4');
+  await pressButton('Save');
+  await pressButton('Center, Choose');
+  await selectOption('Depot');
+  await pressButton('Review');
+  expect(await screen.findByRole('button', { name: 'Save 1 shift' })).toBeOnTheScreen();
+});
+
 test('says "You are offline" and keeps the form', async () => {
   openAssignForm();
   await enterText('Note', 'Dock 3');
@@ -121,6 +134,19 @@ test('shortens this and the following shifts, and drops the suggested break', as
   await screen.findByText('Changes saved');
   const shifts = await findShifts(fixture.employee);
   expect(shifts.map((shift) => shift.theoreticalMinutes)).toEqual([480, 300, 300]);
+});
+
+test('reopens a shift with the times that an edit of its series gave it', async () => {
+  await openSeriesShift();
+  await pressButton('Cancel');
+  await pressButton('Previous week');
+  await pressButton(/^Monday 1 March/);
+  await selectOption('This and following');
+  await pickDateTime('End', '14:00');
+  await pressButton('Save');
+  await pressButton('Next week');
+  await pressButton(/^Monday 8 March, 09:00 – 14:00/);
+  expect(await screen.findByRole('button', { name: /^End, / })).toHaveAccessibleName('End, 14:00');
 });
 
 test('deletes one shift after a confirmation', async () => {

@@ -1,84 +1,67 @@
-import type { Page } from 'playwright-core';
-
 import type { Scenario } from '../scenario';
+import { buildPressStep, pressButton, selectOption } from '../scenarioSteps';
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
-
-async function openTimezoneSheet(page: Page, translate: (key: string) => string): Promise<void> {
-  await pressButton(page, translate('company.settings.timezone'));
-}
+const SETTINGS = { login: 'hr', path: '/admin/settings' } as const;
+const COMPANY_FORM = { login: 'hr', path: '/admin/company' } as const;
+const CENTERS = { login: 'hr', path: '/admin/centers' } as const;
+const CENTER_FORM = { login: 'newCompanyHr', path: '/admin/centers/new' } as const;
 
 export const scenarios: Scenario[] = [
-  { name: 'settings', login: 'hr', path: '/admin/settings' },
+  { name: 'settings', ...SETTINGS },
+  { name: 'settings-forbidden', ...SETTINGS, login: 'manager' },
   {
     name: 'settings-activities',
-    login: 'hr',
-    path: '/admin/settings',
+    ...SETTINGS,
     prepare: (page, translate) =>
       page.getByText(translate('company.activities.hint')).scrollIntoViewIfNeeded(),
-  },
-  { name: 'company-timezones', login: 'hr', path: '/admin/company', prepare: openTimezoneSheet },
-  {
-    name: 'company-new-timezone',
-    login: 'hr',
-    path: '/admin/company',
-    prepare: async (page, translate) => {
-      await openTimezoneSheet(page, translate);
-      await page.getByRole('radio', { name: 'Europe/Lisbon' }).click();
+    hasQueryStates: true,
+    prepareQueryStates: async (page) => {
+      await page.getByRole('radio').first().hover();
+      await page.mouse.wheel(0, 1000);
     },
   },
-  { name: 'activity-new', login: 'hr', path: '/admin/activities/new' },
+  {
+    name: 'company-timezones',
+    ...COMPANY_FORM,
+    prepare: buildPressStep('company.settings.timezone'),
+  },
+  {
+    name: 'company-details',
+    ...COMPANY_FORM,
+    prepare: async (page, translate) => {
+      await pressButton(page, translate('company.settings.timezone'));
+      await selectOption(page, 'Europe/Lisbon');
+    },
+    hasQueryStates: true,
+  },
+  {
+    name: 'activity-form-errors',
+    login: 'hr',
+    path: '/admin/activities/new',
+    prepare: buildPressStep('common.save'),
+  },
   {
     name: 'activity-edit',
-    login: 'hr',
-    path: '/admin/settings',
+    ...SETTINGS,
     prepare: (page) => pressButton(page, /^Remote work/),
+    hasQueryStates: true,
   },
-  { name: 'centers', login: 'hr', path: '/admin/centers', hasQueryStates: true },
-  { name: 'centers-empty', login: 'newCompanyHr', path: '/admin/centers' },
-  {
-    name: 'center-new',
-    login: 'newCompanyHr',
-    path: '/admin/centers/new',
-    prepare: (page, translate) => pressButton(page, translate('company.centers.useMyLocation')),
-  },
+  { name: 'centers', ...CENTERS, hasQueryStates: true },
+  { name: 'centers-empty', ...CENTERS, login: 'newCompanyHr' },
+  { name: 'center-new', ...CENTER_FORM, prepare: buildPressStep('company.centers.useMyLocation') },
   {
     name: 'center-form-errors',
-    login: 'newCompanyHr',
-    path: '/admin/centers/new',
+    ...CENTER_FORM,
     settings: { location: 'denied' },
-    prepare: async (page, translate) => {
-      await pressButton(page, translate('company.centers.useMyLocation'));
-      await pressButton(page, translate('common.save'));
-    },
+    prepare: buildPressStep('company.centers.useMyLocation', 'common.save'),
   },
   {
     name: 'center-remove',
-    login: 'hr',
-    path: '/admin/centers',
+    ...CENTERS,
     prepare: async (page, translate) => {
       await pressButton(page, /^Harbour Warehouse/);
       await pressButton(page, translate('company.centers.remove'));
     },
+    hasQueryStates: true,
   },
-  { name: 'activity-log', login: 'hr', path: '/admin/activity-log', hasQueryStates: true },
-  {
-    name: 'activity-log-entry',
-    login: 'hr',
-    path: '/admin/activity-log',
-    prepare: async (page, translate) => {
-      await page.getByRole('radio', { name: translate('audit.areas.people') }).click();
-      await pressButton(page, translate('audit.actions.employee_updated'));
-    },
-  },
-  {
-    name: 'activity-log-empty',
-    login: 'newCompanyHr',
-    path: '/admin/activity-log',
-    prepare: (page, translate) =>
-      page.getByRole('radio', { name: translate('audit.areas.people') }).click(),
-  },
-  { name: 'admin-forbidden', login: 'manager', path: '/admin/settings' },
 ];

@@ -1,61 +1,64 @@
-import type { Page } from 'playwright-core';
+import type { Scenario, ScenarioStep } from '../scenario';
+import { buildPressStep, pressButton } from '../scenarioSteps';
 
-import type { Scenario } from '../scenario';
+const LIST = { login: 'hr', path: '/admin/employees' } as const;
+const INVITE_FORM = { login: 'hr', path: '/admin/employees/new' } as const;
 
-/** Searches the list, opens the person, then presses the buttons with the given keys in turn. */
-function buildPersonScenario(name: string, searchText: string, ...keys: string[]): Scenario {
-  const prepare = async (page: Page, translate: (key: string) => string): Promise<void> => {
+/** Finds and opens an employee, then presses the buttons labelled by the translation `keys`. */
+function buildEmployeeStep(searchText: string, ...keys: string[]): ScenarioStep {
+  return async (page, translate) => {
     await page.getByRole('searchbox').fill(searchText);
-    await page.getByRole('button', { name: searchText }).click();
-    for (const key of keys) await page.getByRole('button', { name: translate(key) }).click();
+    await pressButton(page, searchText);
+    await buildPressStep(...keys)(page, translate);
   };
-  return { name, login: 'hr', path: '/admin/employees', prepare };
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'employees', login: 'hr', path: '/admin/employees', hasQueryStates: true },
-  { name: 'employees-not-signed-in', login: 'hr', path: '/admin/employees?group=not_signed_in' },
+  { name: 'employees', ...LIST, hasQueryStates: true },
   { name: 'employees-empty', login: 'newCompanyHr', path: '/admin/employees?group=deactivated' },
   {
     name: 'employees-no-results',
-    login: 'hr',
-    path: '/admin/employees',
+    ...LIST,
     prepare: (page) => page.getByRole('searchbox').fill('zz'),
   },
-  { name: 'employee-invite', login: 'hr', path: '/admin/employees/new' },
+  { name: 'employee-invite', ...INVITE_FORM },
   {
-    name: 'employee-invite-errors',
-    login: 'hr',
-    path: '/admin/employees/new',
-    prepare: (page, translate) =>
-      page.getByRole('button', { name: translate('employees.form.send') }).click(),
+    name: 'employee-invite-form-errors',
+    ...INVITE_FORM,
+    prepare: buildPressStep('employees.form.send'),
   },
-  buildPersonScenario('employee', 'Inmaculada'),
-  buildPersonScenario('employee-invited', 'Aitana'),
+  {
+    name: 'employee-manager-picker',
+    ...INVITE_FORM,
+    prepare: buildPressStep('employees.fields.manager'),
+  },
+  { name: 'employee', ...LIST, prepare: buildEmployeeStep('Inmaculada'), hasQueryStates: true },
+  { name: 'employee-invited', ...LIST, prepare: buildEmployeeStep('Aitana') },
   {
     name: 'employee-deactivated',
     login: 'hr',
     path: '/admin/employees?group=deactivated',
-    prepare: (page) => page.getByRole('button', { name: 'Iker' }).click(),
+    prepare: buildEmployeeStep('Iker'),
   },
   {
     name: 'employee-edit',
-    login: 'hr',
-    path: '/admin/employees',
+    ...LIST,
     prepare: async (page, translate) => {
-      await page.getByRole('button', { name: 'Amara' }).click();
-      await page.getByRole('button', { name: translate('employees.person.edit') }).click();
+      await buildEmployeeStep('Amara', 'employees.person.edit')(page, translate);
       await page.getByRole('checkbox').last().click();
       await page.getByText(translate('employees.form.allowanceHint')).scrollIntoViewIfNeeded();
     },
+    hasQueryStates: true,
   },
   {
-    name: 'employee-manager-picker',
-    login: 'hr',
-    path: '/admin/employees/new',
-    prepare: (page, translate) =>
-      page.getByRole('button', { name: translate('employees.fields.manager') }).click(),
+    name: 'employee-change-email',
+    ...LIST,
+    prepare: buildEmployeeStep('Marco', 'employees.changeEmail.title'),
+    hasQueryStates: true,
   },
-  buildPersonScenario('employee-change-email', 'Marco', 'employees.changeEmail.title'),
-  buildPersonScenario('employee-deactivate', 'Marco', 'employees.deactivate.action'),
+  {
+    name: 'employee-deactivate',
+    ...LIST,
+    prepare: buildEmployeeStep('Marco', 'employees.deactivate.action'),
+  },
 ];

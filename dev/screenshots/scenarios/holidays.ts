@@ -1,4 +1,6 @@
+import { chooseFiles } from '../chooseFiles';
 import type { Scenario } from '../scenario';
+import { pickDateTime, pressButton } from '../scenarioSteps';
 
 const CALENDAR_EVENTS = {
   '0101': 'New Year’s Day',
@@ -24,32 +26,36 @@ export const scenarios: Scenario[] = [
   { name: 'holidays', login: 'hr', path: '/admin/holidays', hasQueryStates: true },
   { name: 'holidays-empty', login: 'newCompanyHr', path: '/admin/holidays' },
   {
-    name: 'holiday-new',
+    name: 'holiday-form-errors',
     login: 'hr',
     path: '/admin/holidays/new',
-    prepare: (page, translate) =>
-      page.getByLabel(translate('holidays.name'), { exact: true }).fill('Company anniversary'),
+    prepare: async (page, translate) => {
+      // Submitting is disabled on a date that is already a holiday, as today can be.
+      await pickDateTime(page, translate('holidays.date'), '2040-03-19');
+      await pressButton(page, translate('holidays.add.submit'));
+    },
   },
   {
     name: 'holiday-remove',
     login: 'hr',
     path: '/admin/holidays',
     prepare: async (page, translate) => {
-      await page.getByRole('button', { name: 'Epiphany' }).click();
-      await page.getByRole('button', { name: translate('holidays.edit.remove') }).click();
+      await pressButton(page, 'Epiphany');
+      await pressButton(page, translate('holidays.edit.remove'));
     },
+    hasQueryStates: true,
   },
   {
     name: 'holiday-import',
     login: 'hr',
     path: '/admin/holidays/import',
     prepare: async (page, translate) => {
-      const fileChooser = page.waitForEvent('filechooser');
-      await page.getByRole('button', { name: translate('holidays.import.chooseFile') }).click();
-      const buffer = Buffer.from(CALENDAR_TEXT);
-      await (
-        await fileChooser
-      ).setFiles({ name: 'holidays.ics', mimeType: 'text/calendar', buffer });
+      const file = {
+        name: 'holidays.ics',
+        mimeType: 'text/calendar',
+        buffer: Buffer.from(CALENDAR_TEXT),
+      };
+      await chooseFiles(page, translate('holidays.import.chooseFile'), [file]);
       await page.getByRole('checkbox', { name: 'Valentine' }).click();
     },
   },

@@ -10,10 +10,7 @@ import type { LocalFile } from '@/ports/files';
 
 import type { UploadOutcome } from './usePayslipUpload';
 
-type EntryState =
-  | PayslipMatch<Employee>
-  | { status: 'sent'; employee: Employee }
-  | Extract<UploadOutcome, { status: 'refused' }>;
+type EntryState = PayslipMatch<Employee> | UploadOutcome;
 
 export type PayslipEntry = { id: number; file: LocalFile } & EntryState;
 
@@ -34,10 +31,10 @@ function getEntryState(
   nameMatch: PayslipMatch<Employee>,
   { assignee, outcome }: EntryChanges,
 ): EntryState {
-  const violation = outcome?.status === 'refused' ? outcome.violation : findFileViolation(file);
+  if (outcome) return outcome;
+  const violation = findFileViolation(file);
   if (violation) return { status: 'refused', violation };
-  const employee = assignee ?? (nameMatch.status === 'matched' ? nameMatch.employee : null);
-  return employee ? { status: outcome ? 'sent' : 'matched', employee } : nameMatch;
+  return assignee ? { status: 'matched', employee: assignee } : nameMatch;
 }
 
 /** The picked files, each with its match, HR's changes and the outcome of its upload. */

@@ -1,8 +1,10 @@
 import type { Employee } from '@larkshift/domain/employees/employee';
 import { FILE_VIOLATION_CODES } from '@larkshift/domain/files/violationCodes';
+import { SECOND_MS } from '@larkshift/domain/time/durations';
 import { type Violation, ViolationError } from '@larkshift/domain/violations/violation';
 import { useEffect, useRef } from 'react';
 
+import type { Backend } from '@/ports/backend';
 import type { LocalFile } from '@/ports/files';
 import { uploadDocument } from '@/services/documents.service';
 import { runConcurrently } from '@/services/runConcurrently';
@@ -13,8 +15,11 @@ import { usePayslipTitle } from './usePayslipTitle';
 
 /** Each running upload holds its file in memory. */
 const UPLOAD_CONCURRENCY = 4;
+/** Each report renders the review list. One per file keeps the JavaScript thread busy. */
+const REPORT_INTERVAL_MS = SECOND_MS;
 
-export type UploadOutcome = { status: 'sent' } | { status: 'refused'; violation: Violation };
+export type UploadOutcome =
+  { status: 'sent'; employee: Employee } | { status: 'refused'; violation: Violation };
 
 interface PayslipUpload {
   id: number;
@@ -43,16 +48,32 @@ export function usePayslipUpload(
     return () => void (isMounted.current = false);
   }, []);
 
-  return useServerMutation((backend, uploads: PayslipUpload[]) =>
-    runConcurrently(uploads, UPLOAD_CONCURRENCY, async ({ id, employee, file }) => {
-      if (!isMounted.current) return;
-      try {
-        await uploadDocument(backend, localFiles, { ...draft, employeeId: employee.id, file });
-        onOutcome(id, { status: 'sent' });
-      } catch (error) {
-        if (!isFileViolation(error)) throw error;
-        onOutcome(id, { status: 'refused', violation: error.violation });
-      }
-    }),
-  );
+  const uploadPayslip = async (
+    backend: Backend,
+    { employee, file }: PayslipUpload,
+  ): Promise<UploadOutcome> => {
+    try {
+      await uploadDocument(backend, localFiles, { ...draft, employeeId: employee.id, file });
+      return { status: 'sent', employee };
+    } catch (error) {
+      if (!isFileViolation(error)) throw error;
+      return { status: 'refused', violation: error.violation };
+    }
+  };
+
+  return useServerMutation((backend, uploads: PayslipUpload[]) => {
+    const unreportedOutcomes = new Map<number, UploadOutcome>();
+    const reportOutcomes = (): void => {
+      unreportedOutcomes.forEach((outcome, entryId) => onOutcome(entryId, outcome));
+      unreportedOutcomes.clear();
+    };
+    const timer = setInterval(reportOutcomes, REPORT_INTERVAL_MS);
+    return runConcurrently(uploads, UPLOAD_CONCURRENCY, async (upload) => {
+      if (isMounted.current)
+        unreportedOutcomes.set(upload.id, await uploadPayslip(backend, upload));
+    }).finally(() => {
+      clearInterval(timer);
+      reportOutcomes();
+    });
+  });
 }

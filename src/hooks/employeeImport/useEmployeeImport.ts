@@ -39,7 +39,8 @@ export interface EmployeeImport {
   /** Null unless accounts are being created. */
   progress: Progress | null;
   isDone: boolean;
-  error: Error | null;
+  readError: Error | null;
+  creationError: Error | null;
 }
 
 export function useEmployeeImport(onCreated: () => void): EmployeeImport {
@@ -59,6 +60,8 @@ export function useEmployeeImport(onCreated: () => void): EmployeeImport {
       await callFunction(backend, importEmployeesContract, { people });
       setDoneCount((count) => count + people.length);
     }
+    // mutate's own onSuccess would be skipped once the screen has closed.
+    onCreated();
   });
 
   const pickAndReadFile = async (): Promise<void> => {
@@ -76,9 +79,10 @@ export function useEmployeeImport(onCreated: () => void): EmployeeImport {
     fileName: reading.variables?.name ?? '',
     preview: reading.data,
     people,
-    createPeople: () => creation.mutate(batches, { onSuccess: onCreated }),
+    createPeople: () => creation.mutate(batches),
     progress: creation.isPending ? { doneCount, totalCount: people.length } : null,
     isDone: creation.isSuccess,
-    error: reading.error ?? creation.error,
+    readError: reading.error,
+    creationError: creation.error,
   };
 }

@@ -16,7 +16,7 @@ import { useIsOnline } from '../useIsOnline';
 
 const FIRST_PAGE_CURSOR: TimesheetPage['nextCursor'] = null;
 
-/** Is refreshed as useFetchedQuery is, and keyed by closeId as useTimesheetTotals is. */
+/** The paged counterpart of useFetchedQuery. closeId serves only as a part of the cache key. */
 export function useTimesheetRows(
   month: string,
   closeId: string | null,
@@ -24,7 +24,9 @@ export function useTimesheetRows(
 ): PagedQueryResult<TimesheetRow> {
   const { backend } = useDependencies();
   const isOnline = useIsOnline();
-  const searchText = useDebouncedValue(typedText);
+  const debouncedText = useDebouncedValue(typedText);
+  // Ending a search applies at once, so that its matches are not taken for the whole month.
+  const searchText = typedText === '' ? '' : debouncedText;
   const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: ['fetched', 'timesheetRows', month, closeId, searchText],
     queryFn: ({ pageParam }: { pageParam: TimesheetPage['nextCursor'] }) =>

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
@@ -70,7 +69,6 @@ export function AuditEntrySheet({ entry, onClose }: AuditEntrySheetProps): React
         />
         {entry.reason !== '' && <FieldRow label={t('audit.reason')} value={entry.reason} />}
       </Section>
-      <Button label={t('common.done')} variant="tinted" onPress={onClose} />
     </Sheet>
   );
 }

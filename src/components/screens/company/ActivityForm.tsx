@@ -2,14 +2,12 @@ import type { Activity } from '@larkshift/domain/company/activity';
 import { saveActivityContract } from '@larkshift/domain/company/contracts';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/components/ui/FieldRow';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { FormSwitchRow } from '@/components/ui/FormSwitchRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Section } from '@/components/ui/Section';
-import { Switch } from '@/components/ui/Switch';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useCallableMutation } from '@/hooks/queries/useServerMutation';
 
@@ -23,25 +21,6 @@ export function ActivityForm({ activity }: { activity?: Activity }): ReactNode {
     requiresLocation: activity?.requiresLocation ?? true,
     active: activity?.active ?? true,
   });
-
-  const renderSwitch = (name: 'requiresLocation' | 'active'): ReactNode => (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field }) => (
-        <FieldRow
-          label={t(`company.activities.${name}`)}
-          description={t(`company.activities.${name}Hint`)}
-        >
-          <Switch
-            label={t(`company.activities.${name}`)}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        </FieldRow>
-      )}
-    />
-  );
 
   return (
     <FormScreen
@@ -59,8 +38,20 @@ export function ActivityForm({ activity }: { activity?: Activity }): ReactNode {
         placeholder={t('company.activities.namePlaceholder')}
       />
       <Section>
-        {renderSwitch('requiresLocation')}
-        {activity && renderSwitch('active')}
+        <FormSwitchRow
+          control={control}
+          name="requiresLocation"
+          label={t('company.activities.requiresLocation')}
+          description={t('company.activities.requiresLocationHint')}
+        />
+        {activity && (
+          <FormSwitchRow
+            control={control}
+            name="active"
+            label={t('company.activities.active')}
+            description={t('company.activities.activeHint')}
+          />
+        )}
       </Section>
     </FormScreen>
   );

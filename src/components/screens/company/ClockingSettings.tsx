@@ -3,11 +3,9 @@ import { type CompanyChanges, updateCompanyContract } from '@larkshift/domain/co
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/components/ui/FieldRow';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Section } from '@/components/ui/Section';
-import { Switch } from '@/components/ui/Switch';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { showError } from '@/hooks/feedback/outcomeFeedback';
 import { useCallableMutation } from '@/hooks/queries/useServerMutation';
 import { useSession } from '@/hooks/session/useSession';
@@ -23,42 +21,27 @@ export function ClockingSettings(): ReactNode {
   return (
     <>
       <Section title={t('company.settings.clockingSection')}>
-        <FieldRow
+        <SwitchRow
           label={t('company.settings.allocateByCenter')}
           description={t('company.settings.allocateByCenterHint')}
-        >
-          <Switch
-            label={t('company.settings.allocateByCenter')}
-            value={company.allocateByCenter}
-            onChange={(allocateByCenter) => saveChanges({ allocateByCenter })}
-          />
-        </FieldRow>
+          value={company.allocateByCenter}
+          onChange={(allocateByCenter) => saveChanges({ allocateByCenter })}
+        />
       </Section>
       <Section
         title={t('company.settings.locationSection')}
         footer={t('company.settings.locationHint')}
       >
-        {companySchema.shape.locationPolicy.options.map((locationPolicy) => {
-          const isSelected = locationPolicy === company.locationPolicy;
-          return (
-            <ListRow
-              key={locationPolicy}
-              role="radio"
-              aria-checked={isSelected}
-              title={t(`company.locationPolicies.${locationPolicy}.title`)}
-              subtitle={t(`company.locationPolicies.${locationPolicy}.description`)}
-              showsChevron={false}
-              trailing={
-                <Icon
-                  name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                  color={isSelected ? 'primary' : 'muted'}
-                  size={24}
-                />
-              }
-              onPress={() => saveChanges({ locationPolicy })}
-            />
-          );
-        })}
+        {companySchema.shape.locationPolicy.options.map((locationPolicy) => (
+          <ChoiceRow
+            key={locationPolicy}
+            role="radio"
+            isSelected={locationPolicy === company.locationPolicy}
+            title={t(`company.locationPolicies.${locationPolicy}.title`)}
+            subtitle={t(`company.locationPolicies.${locationPolicy}.description`)}
+            onPress={() => saveChanges({ locationPolicy })}
+          />
+        ))}
       </Section>
     </>
   );

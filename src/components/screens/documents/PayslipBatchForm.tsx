@@ -3,14 +3,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { ProgressStatus } from '@/components/ui/ProgressStatus';
 import { usePayslipFiles } from '@/hooks/documents/usePayslipFiles';
 import { usePayslipReview } from '@/hooks/documents/usePayslipReview';
 import { usePayslipUpload } from '@/hooks/documents/usePayslipUpload';
 import { usePeriodOptions } from '@/hooks/documents/usePeriodOptions';
 
 import { PayslipBatchFields } from './PayslipBatchFields';
-import { PayslipProgress } from './PayslipProgress';
 import { PayslipReviewList } from './PayslipReviewList';
 
 /** Stays open until every file is sent or left out, so that none is forgotten. */
@@ -28,6 +29,8 @@ export function PayslipBatchForm({ employees }: { employees: Employee[] }): Reac
   const matchedEntries = entries.flatMap((entry) => (entry.status === 'matched' ? entry : []));
   const matchCount = matchedEntries.length;
   const sentCount = entries.filter(({ status }) => status === 'sent').length;
+  const unsentCount = entries.length - sentCount;
+  const totalCount = sentCount + matchCount;
   const hasFiles = entries.length > 0;
   const sentMessage = t('documents.payslips.sentCount', { count: sentCount });
   const summary = [
@@ -46,16 +49,21 @@ export function PayslipBatchForm({ employees }: { employees: Employee[] }): Reac
       }
       onSubmit={hasFiles ? () => upload.mutate(matchedEntries) : picker.selectFiles}
       isSubmitDisabled={hasFiles && matchCount === 0}
-      isDirty={hasFiles}
+      isDirty={false}
+      isConfirmedInSheet
       mutation={{
         isPending: upload.isPending || picker.isSelecting,
-        isSuccess: hasFiles && sentCount === entries.length,
+        isSuccess: hasFiles && unsentCount === 0,
         error: picker.error ?? upload.error,
       }}
       successMessage={sentMessage}
       footer={
         upload.isPending && (
-          <PayslipProgress sentCount={sentCount} totalCount={sentCount + matchCount} />
+          <ProgressStatus
+            label={t('documents.payslips.progress', { sentCount, totalCount })}
+            doneCount={sentCount}
+            totalCount={totalCount}
+          />
         )
       }
     >
@@ -75,6 +83,15 @@ export function PayslipBatchForm({ employees }: { employees: Employee[] }): Reac
             )}
           </>
         }
+      />
+      <DiscardGuard
+        hasUnsavedChanges={unsentCount > 0}
+        texts={{
+          title: t('documents.payslips.exit.title', { count: unsentCount }),
+          message: t('documents.payslips.exit.message'),
+          confirmLabel: t('documents.payslips.exit.confirm'),
+          cancelLabel: t('documents.payslips.exit.cancel'),
+        }}
       />
     </FormScreen>
   );

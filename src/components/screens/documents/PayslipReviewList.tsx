@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
-import type { PayslipEntry, PayslipReview } from '@/hooks/documents/usePayslipReview';
+import type { PayslipReview } from '@/hooks/documents/usePayslipReview';
+import { useFormatters } from '@/hooks/time/useFormatters';
 
+import { groupPayslipEntries } from './groupPayslipEntries';
 import { PayslipRow } from './PayslipRow';
 import { PayslipSheet } from './PayslipSheet';
 
-const SECTIONS = ['unassigned', 'refused', 'matched', 'sent'] as const;
-
-function getSectionKey({ status }: PayslipEntry): (typeof SECTIONS)[number] {
-  return status === 'refused' || status === 'matched' || status === 'sent' ? status : 'unassigned';
-}
+const SECTION_KEYS = ['unassigned', 'refused', 'repeated', 'matched', 'sent'] as const;
 
 interface PayslipReviewListProps {
   review: PayslipReview;
@@ -26,12 +24,15 @@ export function PayslipReviewList({
   header,
 }: PayslipReviewListProps): ReactNode {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const [openEntryId, setOpenEntryId] = useState<number | null>(null);
   const openEntry = entries.find(({ id }) => id === openEntryId);
-  const sections = SECTIONS.map((key) => ({
+  const groups = groupPayslipEntries(entries);
+  const sections = SECTION_KEYS.map((key) => ({
     key,
     title: t(`documents.payslips.sections.${key}`),
-    items: entries.filter((entry) => getSectionKey(entry) === key),
+    detail: formatNumber(groups[key].length),
+    items: groups[key],
   }));
   return (
     <>

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ProgressStatus } from '@/components/ui/ProgressStatus';
 import type { EmployeeImport } from '@/hooks/employeeImport/useEmployeeImport';
-
-import { ImportProgress } from './ImportProgress';
 
 export function ImportActions({ employeeImport }: { employeeImport: EmployeeImport }): ReactNode {
   const { t } = useTranslation();
@@ -21,24 +20,23 @@ export function ImportActions({ employeeImport }: { employeeImport: EmployeeImpo
     );
   }
   if (progress) {
+    return <ProgressStatus label={t('employeeImport.creating', { ...progress })} {...progress} />;
+  }
+  if (people.length === 0) {
     return (
-      <ImportProgress label={t('employeeImport.creating', { ...progress })} progress={progress} />
+      <Button
+        label={t(fileName ? 'employeeImport.chooseAnotherFile' : 'employeeImport.chooseFile')}
+        isLoading={employeeImport.isReading}
+        onPress={employeeImport.chooseFile}
+      />
     );
   }
   return (
     <>
-      <ErrorBanner error={employeeImport.error} />
-      {people.length > 0 && (
-        <Button
-          label={t('employeeImport.preview.submit', { count: people.length })}
-          onPress={employeeImport.createPeople}
-        />
-      )}
+      <ErrorBanner error={employeeImport.creationError} />
       <Button
-        label={t(fileName ? 'employeeImport.chooseAnotherFile' : 'employeeImport.chooseFile')}
-        variant={people.length > 0 ? 'tinted' : 'filled'}
-        isLoading={employeeImport.isReading}
-        onPress={employeeImport.chooseFile}
+        label={t('employeeImport.preview.submit', { count: people.length })}
+        onPress={employeeImport.createPeople}
       />
     </>
   );

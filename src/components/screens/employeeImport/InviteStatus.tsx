@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ProgressStatus } from '@/components/ui/ProgressStatus';
 import { Text } from '@/components/ui/Text';
 import type { InviteDelivery } from '@/hooks/employeeImport/useInviteDelivery';
-
-import { ImportProgress } from './ImportProgress';
 
 export function InviteStatus({ delivery }: { delivery: InviteDelivery }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +16,7 @@ export function InviteStatus({ delivery }: { delivery: InviteDelivery }): ReactN
     const label = t('employeeImport.invites.sending', { ...progress });
     return (
       <Card>
-        <ImportProgress label={label} progress={progress} />
+        <ProgressStatus label={label} {...progress} />
       </Card>
     );
   }

@@ -10,7 +10,7 @@ import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { useServerMutation } from '@/hooks/queries/useServerMutation';
 import { changeEmployeeEmail } from '@/services/invites.service';
 
-import { EMAIL_INPUT_PROPS } from '../auth/SignInForm';
+import { EMAIL_INPUT_PROPS } from '../auth/emailInputProps';
 
 export function ChangeEmailForm({ employee }: { employee: Employee }): ReactNode {
   const { t } = useTranslation();

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { FieldRow } from '@/components/ui/FieldRow';
-import { Switch } from '@/components/ui/Switch';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { showSuccess } from '@/hooks/feedback/outcomeFeedback';
 import { useCallableMutation } from '@/hooks/queries/useServerMutation';
 import { spacing } from '@/styles/tokens';
@@ -48,13 +47,11 @@ export function DeactivateEmployeeSheet({
     >
       <ReleasedReportsNotice manager={employee} />
       <View style={styles.unpadded}>
-        <FieldRow label={t('employees.deactivate.removeShifts')}>
-          <Switch
-            label={t('employees.deactivate.removeShifts')}
-            value={removesUpcomingShifts}
-            onChange={setRemovesUpcomingShifts}
-          />
-        </FieldRow>
+        <SwitchRow
+          label={t('employees.deactivate.removeShifts')}
+          value={removesUpcomingShifts}
+          onChange={setRemovesUpcomingShifts}
+        />
       </View>
     </ConfirmSheet>
   );

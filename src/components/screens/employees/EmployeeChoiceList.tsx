@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
-import { NoResults } from '@/components/ui/EmptyState';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { useEmployeeSearch } from '@/hooks/employees/useEmployeeSearch';
 import type { EmployeeSearch } from '@/services/employees.service';
 
 import { describeEmployee } from './describeEmployee';
+import { NoEmployees } from './NoEmployees';
 
 interface EmployeeChoiceListProps {
   search: EmployeeSearch;
@@ -33,29 +32,20 @@ export function EmployeeChoiceList({
   const result = useEmployeeSearch(search);
   const employees = result.data?.filter(({ id }) => id !== excludedId) ?? [];
 
-  const renderMark = (isSelected: boolean): ReactNode =>
-    isSelected ? (
-      <Icon name="checkmark-circle" color="primary" size={24} />
-    ) : (
-      role === 'checkbox' && <Icon name="ellipse-outline" size={24} />
-    );
-
   return (
     <QueryView result={result}>
       {() => (
         <>
-          {employees.length === 0 && <NoResults />}
+          {employees.length === 0 && <NoEmployees search={search} />}
           <Section>
             {employees.map((employee) => (
-              <ListRow
+              <ChoiceRow
                 key={employee.id}
                 role={role}
-                aria-checked={selectedIds.has(employee.id)}
+                isSelected={selectedIds.has(employee.id)}
                 leading={<Avatar fullName={employee.fullName} />}
                 title={employee.fullName}
                 subtitle={describeEmployee(employee)}
-                showsChevron={false}
-                trailing={renderMark(selectedIds.has(employee.id))}
                 onPress={() => onPress(employee)}
               />
             ))}

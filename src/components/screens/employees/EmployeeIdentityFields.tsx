@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { EmployeeForm } from '@/hooks/employees/useEmployeeForm';
 
-import { EMAIL_INPUT_PROPS } from '../auth/SignInForm';
+import { EMAIL_INPUT_PROPS } from '../auth/emailInputProps';
 
 interface EmployeeIdentityFieldsProps {
   form: EmployeeForm;

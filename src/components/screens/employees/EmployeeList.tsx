@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { EmptyState, NoResults } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -15,6 +14,7 @@ import { mapQueryResult } from '@/hooks/queries/queryResult';
 import { EMPLOYEE_GROUPS, type EmployeeGroup } from '@/services/employees.service';
 
 import { EmployeeRow } from './EmployeeRow';
+import { NoEmployees } from './NoEmployees';
 import { ShareCompanyCodeRow } from './ShareCompanyCodeRow';
 
 export function EmployeeList({ initialGroup }: { initialGroup: EmployeeGroup }): ReactNode {
@@ -25,7 +25,8 @@ export function EmployeeList({ initialGroup }: { initialGroup: EmployeeGroup }):
   const [filter, setFilter] = useState<string>(initialGroup);
   const group = EMPLOYEE_GROUPS.find((name) => name === filter) ?? 'active';
   const centerId = filter === group ? null : filter;
-  const result = useEmployeeSearch({ searchText, group, centerId });
+  const search = { searchText, group, centerId };
+  const result = useEmployeeSearch(search);
   const isSearching = searchText.trim() !== '';
 
   const groupOptions = EMPLOYEE_GROUPS.map((value) => ({
@@ -54,13 +55,6 @@ export function EmployeeList({ initialGroup }: { initialGroup: EmployeeGroup }):
       )}
     </>
   );
-  const emptyGroup = (
-    <EmptyState
-      icon="people-outline"
-      title={t(`employees.emptyGroups.${group}.title`)}
-      message={t(`employees.emptyGroups.${group}.message`)}
-    />
-  );
 
   return (
     <GroupedList
@@ -68,7 +62,7 @@ export function EmployeeList({ initialGroup }: { initialGroup: EmployeeGroup }):
       getKey={({ id }) => id}
       renderRow={(employee) => <EmployeeRow employee={employee} />}
       header={header}
-      empty={isSearching ? <NoResults /> : emptyGroup}
+      empty={<NoEmployees search={search} />}
       onEndReached={result.loadMore}
     />
   );

@@ -1,10 +1,10 @@
 import type { Employee } from '@larkshift/domain/employees/employee';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/Section';
@@ -12,7 +12,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useCenterOptions } from '@/hooks/company/useCenterOptions';
 import { useAllEmployeeMatches } from '@/hooks/employees/useEmployeeSearch';
 import type { EmployeeSearch } from '@/services/employees.service';
-import { spacing } from '@/styles/tokens';
 
 import { EmployeeChoiceList } from './EmployeeChoiceList';
 
@@ -46,8 +45,23 @@ export function EmployeeMultiPickerSheet({
       ? onChange(selected.filter(({ id }) => id !== employee.id))
       : addEmployees([employee]);
 
+  const footer = (
+    <>
+      <ErrorBanner error={allMatches.error} />
+      <ButtonRow>
+        <Button
+          label={t('employees.picker.selectAll')}
+          variant="tinted"
+          isLoading={allMatches.isPending}
+          onPress={() => allMatches.mutate(search, { onSuccess: addEmployees })}
+        />
+        <Button label={t('common.done')} onPress={onClose} />
+      </ButtonRow>
+    </>
+  );
+
   return (
-    <Sheet title={title} onClose={onClose} isGrouped isTall>
+    <Sheet title={title} onClose={onClose} isGrouped isTall footer={footer}>
       <SearchField label={t('employees.search')} value={searchText} onChange={setSearchText} />
       {centerOptions.length > 1 && (
         <ChipGroup
@@ -56,17 +70,6 @@ export function EmployeeMultiPickerSheet({
           onChange={setCenterId}
         />
       )}
-      <View style={styles.buttons}>
-        <Button
-          label={t('employees.picker.selectAll')}
-          variant="tinted"
-          isLoading={allMatches.isPending}
-          onPress={() => allMatches.mutate(search, { onSuccess: addEmployees })}
-          style={styles.button}
-        />
-        <Button label={t('common.done')} onPress={onClose} style={styles.button} />
-      </View>
-      <ErrorBanner error={allMatches.error} />
       <SectionHeader
         title={t('employees.picker.selectedCount', { count: selected.length })}
         action={
@@ -84,8 +87,3 @@ export function EmployeeMultiPickerSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

@@ -18,10 +18,9 @@ interface HolidayListProps {
   /** Null lists the holidays of every center. */
   centerId: string | null;
   header: ReactNode;
-  onAdd: () => void;
 }
 
-export function HolidayList({ year, centerId, header, onAdd }: HolidayListProps): ReactNode {
+export function HolidayList({ year, centerId, header }: HolidayListProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const getScopeName = useHolidayScopeName();
@@ -45,10 +44,9 @@ export function HolidayList({ year, centerId, header, onAdd }: HolidayListProps)
       )}
       empty={
         <EmptyState
-          icon="calendar-outline"
+          icon="flag-outline"
           title={t('holidays.empty.title', { year })}
           message={t('holidays.empty.message')}
-          action={{ label: t('holidays.add.submit'), icon: 'add', onPress: onAdd }}
         />
       }
     />

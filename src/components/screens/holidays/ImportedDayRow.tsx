@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { ListRow } from '@/components/ui/ListRow';
 import type { ImportedDay } from '@/hooks/holidays/useHolidayImport';
 import { useFormatters } from '@/hooks/time/useFormatters';
@@ -22,20 +22,11 @@ export function ImportedDayRow({ day, onToggle }: ImportedDayRowProps): ReactNod
     const badge = <Badge tone="muted" label={t(`holidays.import.${day.status}`)} />;
     return <ListRow {...texts} titleColor="muted" trailing={badge} />;
   }
-  const isSelected = day.status === 'selected';
   return (
-    <ListRow
+    <ChoiceRow
       {...texts}
       role="checkbox"
-      aria-checked={isSelected}
-      showsChevron={false}
-      trailing={
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          color={isSelected ? 'primary' : 'muted'}
-          size={24}
-        />
-      }
+      isSelected={day.status === 'selected'}
       onPress={onToggle}
     />
   );

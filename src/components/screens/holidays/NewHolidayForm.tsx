@@ -5,11 +5,11 @@ import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateTimeButton } from '@/components/ui/DateTimeButton';
-import { FieldRow } from '@/components/ui/FieldRow';
+import { DateFieldRow } from '@/components/ui/DateFieldRow';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useHolidays } from '@/hooks/company/useCompanyRecords';
 import { describeViolation } from '@/hooks/feedback/describeError';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
@@ -17,7 +17,6 @@ import { useCallableMutation } from '@/hooks/queries/useServerMutation';
 import { useShiftCount } from '@/hooks/shifts/useShiftCount';
 
 import { HolidayScopeRow } from './HolidayScopeRow';
-import { RemoveShiftsRow } from './RemoveShiftsRow';
 
 interface NewHolidayFormProps {
   initialDate: string;
@@ -62,18 +61,17 @@ export function NewHolidayForm({ initialDate, initialCenterId }: NewHolidayFormP
         placeholder={t('holidays.namePlaceholder')}
       />
       <Section footer={t('holidays.recountNotice')}>
-        <FieldRow label={t('holidays.date')} description={date.slice(0, 4)} error={dateError}>
-          <DateTimeButton
-            mode="date"
-            label={t('holidays.date')}
-            value={date}
-            onChange={field.onChange}
-          />
-        </FieldRow>
+        <DateFieldRow
+          label={t('holidays.date')}
+          value={date}
+          onChange={field.onChange}
+          error={dateError}
+        />
         <HolidayScopeRow centerId={centerId} onChange={setCenterId} />
         {shiftCount > 0 && (
-          <RemoveShiftsRow
+          <SwitchRow
             label={t('holidays.add.removeShifts', { count: shiftCount })}
+            description={t('holidays.add.removeShiftsHint')}
             value={isRemovalChosen}
             onChange={setIsRemovalChosen}
           />

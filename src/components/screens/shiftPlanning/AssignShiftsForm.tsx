@@ -21,10 +21,10 @@ interface AssignShiftsFormProps {
 
 /** The company's only center, else the first employee's default one, else an empty id. */
 function suggestCenterId(centers: Center[], [employee]: Employee[]): string {
-  const openCenters = centers.filter(({ archived }) => !archived);
+  const activeCenters = centers.filter(({ archived }) => !archived);
   const isSuggested = ({ id }: Center): boolean =>
-    openCenters.length === 1 || id === employee?.defaultCenterId;
-  return openCenters.find(isSuggested)?.id ?? '';
+    activeCenters.length === 1 || id === employee?.defaultCenterId;
+  return activeCenters.find(isSuggested)?.id ?? '';
 }
 
 export function AssignShiftsForm({ date, employees, centers }: AssignShiftsFormProps): ReactNode {

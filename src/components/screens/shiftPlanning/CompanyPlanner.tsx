@@ -3,45 +3,33 @@ import { listDates } from '@larkshift/domain/time/calendarDates';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { MemberStatus } from '@/components/screens/team/TeamMemberRow';
 import { TeamScheduleList } from '@/components/screens/team/TeamScheduleList';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useCenters } from '@/hooks/company/useCompanyRecords';
 import { type TeamMember, useTeamSchedule } from '@/hooks/team/useTeamSchedule';
 import { formatDuration } from '@/i18n/formatters';
-import { spacing } from '@/styles/tokens';
 
-function NoCenters(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('shiftPlanning.title')}>
-      <ScrollContent>
-        <EmptyState
-          icon="location-outline"
-          title={t('shiftPlanning.noCenters.title')}
-          message={t('shiftPlanning.noCenters.message')}
-          action={{
-            label: t('shiftPlanning.noCenters.action'),
-            icon: 'add',
-            onPress: () => router.push('/admin/centers/new'),
-          }}
-        />
-      </ScrollContent>
-    </Screen>
-  );
-}
+import { NoCenters } from './NoCenters';
 
 /** Everyone's shifts and scheduled time for a week or a month. */
 export function CompanyPlanner(): ReactNode {
   const { t } = useTranslation();
   const schedule = useTeamSchedule();
   const { range, anchorDate: date } = schedule.period;
-  if (useCenters().data?.length === 0) return <NoCenters />;
+  if (useCenters().data?.length === 0) {
+    return (
+      <Screen title={t('shiftPlanning.title')}>
+        <ScrollContent>
+          <NoCenters />
+        </ScrollContent>
+      </Screen>
+    );
+  }
 
   const getStatus = (member: TeamMember): MemberStatus | null => {
     const minutes = sumScheduledMinutes(
@@ -54,19 +42,17 @@ export function CompanyPlanner(): ReactNode {
     <Screen
       title={t('shiftPlanning.title')}
       footer={
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button
             label={t('shiftPlanning.copy.title')}
             variant="tinted"
             onPress={() => router.push({ pathname: '/admin/shifts/copy', params: { date } })}
-            style={styles.button}
           />
           <Button
             label={t('shiftPlanning.assign')}
             onPress={() => router.push({ pathname: '/admin/shifts/new', params: { date } })}
-            style={styles.button}
           />
-        </View>
+        </ButtonRow>
       }
     >
       <TeamScheduleList
@@ -79,8 +65,3 @@ export function CompanyPlanner(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DateTimeButton } from '@/components/ui/DateTimeButton';
 import { FieldRow } from '@/components/ui/FieldRow';
+import { FormSwitchRow } from '@/components/ui/FormSwitchRow';
 import { Section } from '@/components/ui/Section';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
 import { usePlanSubmission } from '@/hooks/shiftPlanning/usePlanSubmission';
@@ -15,7 +16,6 @@ import { useFormatters } from '@/hooks/time/useFormatters';
 
 import { PeopleRow } from './PeopleRow';
 import { PlanFormScreen } from './PlanFormScreen';
-import { SwitchRow } from './SwitchRow';
 
 const WEEK_FIELDS = ['sourceDate', 'targetDate'] as const;
 
@@ -75,12 +75,16 @@ export function CopyWeekForm({ date, employees }: CopyWeekFormProps): ReactNode 
         ))}
       </Section>
       <Section>
-        <SwitchRow
+        <FormSwitchRow
           control={control}
           name="includesHolidays"
           label={t('shiftPlanning.includeHolidays')}
         />
-        <SwitchRow control={control} name="includesLeave" label={t('shiftPlanning.includeLeave')} />
+        <FormSwitchRow
+          control={control}
+          name="includesLeave"
+          label={t('shiftPlanning.includeLeave')}
+        />
       </Section>
     </PlanFormScreen>
   );

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/ui/FormScreen';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
+import { ProgressStatus } from '@/components/ui/ProgressStatus';
 import type { PlanSubmission, SubmissionProgress } from '@/hooks/shiftPlanning/usePlanSubmission';
 
 import { ReviewSheet } from './ReviewSheet';
@@ -16,17 +15,10 @@ interface PlanFormScreenProps {
   children: ReactNode;
 }
 
-function PlanProgress({ stage, doneCount, totalCount }: SubmissionProgress): ReactNode {
+function PlanProgress({ stage, ...counts }: SubmissionProgress): ReactNode {
   const { t } = useTranslation();
-  if (totalCount === 1) return null;
-  return (
-    <>
-      <Text variant="detail" color="muted" tabular aria-live="polite">
-        {t(`shiftPlanning.progress.${stage}`, { doneCount, totalCount })}
-      </Text>
-      <ProgressBar segments={[{ value: doneCount, color: 'primary' }]} total={totalCount} />
-    </>
-  );
+  if (counts.totalCount === 1) return null;
+  return <ProgressStatus label={t(`shiftPlanning.progress.${stage}`, counts)} {...counts} />;
 }
 
 /** The frame of a form that creates shifts: its review, its progress and its retry. */

@@ -12,14 +12,15 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
+import { DateFieldRow } from '@/components/ui/DateFieldRow';
 import { DateTimeButton } from '@/components/ui/DateTimeButton';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Section } from '@/components/ui/Section';
-import { SelectRow } from '@/components/ui/SelectRow';
-import { useCenterOptions } from '@/hooks/company/useCenterOptions';
 import type { ShiftForm } from '@/hooks/shiftPlanning/useShiftForm';
 import { formatDuration } from '@/i18n/formatters';
+
+import { ShiftCenterRow } from './ShiftCenterRow';
 
 const DEPENDENT_FIELDS: (keyof ShiftFormValues)[] = ['date', 'endTime', 'breakMinutes', 'endDate'];
 
@@ -40,9 +41,7 @@ export function ShiftFields({ form, dateLabel, children }: ShiftFieldsProps): Re
   const date = useController({ control, name: 'date', rules });
   const start = useController({ control, name: 'startTime', rules });
   const end = useController({ control, name: 'endTime', rules });
-  const center = useController({ control, name: 'centerId' });
   const breakText = useWatch({ control, name: 'breakMinutes' });
-  const centerOptions = useCenterOptions(center.field.value);
   const times = { startTime: start.field.value, endTime: end.field.value };
   const theoreticalMinutes = calculateSpanMinutes(times) - Number(breakText);
   const hasTheoreticalTime = Number.isInteger(theoreticalMinutes) && theoreticalMinutes > 0;
@@ -65,14 +64,12 @@ export function ShiftFields({ form, dateLabel, children }: ShiftFieldsProps): Re
     <>
       <Section>
         {dateLabel !== null && (
-          <FieldRow label={dateLabel} error={date.fieldState.error?.message}>
-            <DateTimeButton
-              mode="date"
-              label={dateLabel}
-              value={date.field.value}
-              onChange={changeDate}
-            />
-          </FieldRow>
+          <DateFieldRow
+            label={dateLabel}
+            value={date.field.value}
+            onChange={changeDate}
+            error={date.fieldState.error?.message}
+          />
         )}
         <FieldRow
           label={t('shiftPlanning.start')}
@@ -106,13 +103,7 @@ export function ShiftFields({ form, dateLabel, children }: ShiftFieldsProps): Re
           label={t('shiftPlanning.theoreticalTime')}
           value={hasTheoreticalTime ? formatDuration(theoreticalMinutes) : '–'}
         />
-        <SelectRow
-          label={t('shiftPlanning.center')}
-          options={centerOptions}
-          value={center.field.value}
-          onChange={center.field.onChange}
-          error={center.fieldState.error?.message}
-        />
+        <ShiftCenterRow form={form} />
       </Section>
       <FormTextField
         control={control}

@@ -8,8 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSpreadsheetShare } from '@/hooks/files/useSpreadsheetShare';
@@ -27,31 +26,8 @@ export function ExportSheet({ month, isDraft, onClose }: ExportSheetProps): Reac
   const { language } = useFormatters();
   const [format, setFormat] = useState<PayrollFormat>('xlsx');
   const share = useSpreadsheetShare(exportPayrollContract);
-  return (
-    <Sheet title={t('timesheets.export.title', { month })} onClose={onClose} isGrouped>
-      {isDraft && (
-        <Banner tone="warning" icon="lock-open-outline" message={t('timesheets.export.draft')} />
-      )}
-      <Section>
-        {PAYROLL_FORMATS.map((option) => (
-          <ListRow
-            key={option}
-            role="radio"
-            aria-checked={option === format}
-            title={t(`timesheets.export.formats.${option}.title`)}
-            subtitle={t(`timesheets.export.formats.${option}.description`)}
-            showsChevron={false}
-            trailing={
-              <Icon
-                name={option === format ? 'checkmark-circle' : 'ellipse-outline'}
-                color={option === format ? 'primary' : 'muted'}
-                size={24}
-              />
-            }
-            onPress={() => setFormat(option)}
-          />
-        ))}
-      </Section>
+  const footer = (
+    <>
       <ErrorBanner error={share.error} />
       <Button
         label={t('timesheets.export.share')}
@@ -59,6 +35,32 @@ export function ExportSheet({ month, isDraft, onClose }: ExportSheetProps): Reac
         isLoading={share.isPending}
         onPress={() => share.mutate({ month, format, language }, { onSuccess: onClose })}
       />
+    </>
+  );
+
+  return (
+    <Sheet
+      title={t('timesheets.export.title', { month })}
+      onClose={onClose}
+      isGrouped
+      hasCloseButton
+      footer={footer}
+    >
+      {isDraft && (
+        <Banner tone="warning" icon="lock-open-outline" message={t('timesheets.export.draft')} />
+      )}
+      <Section>
+        {PAYROLL_FORMATS.map((option) => (
+          <ChoiceRow
+            key={option}
+            role="radio"
+            isSelected={option === format}
+            title={t(`timesheets.export.formats.${option}.title`)}
+            subtitle={t(`timesheets.export.formats.${option}.description`)}
+            onPress={() => setFormat(option)}
+          />
+        ))}
+      </Section>
     </Sheet>
   );
 }

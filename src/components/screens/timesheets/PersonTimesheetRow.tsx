@@ -3,15 +3,15 @@ import type { TimesheetRow } from '@larkshift/domain/timesheets/contracts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
+import { BadgeRow } from '@/components/ui/BadgeRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { formatDuration, formatSignedDuration } from '@/i18n/formatters';
 import type { Tone } from '@/styles/colors';
-import { spacing } from '@/styles/tokens';
 
 interface PersonTimesheetRowProps {
   row: TimesheetRow;
@@ -70,17 +70,11 @@ export function PersonTimesheetRow({ row, month, isBlocked }: PersonTimesheetRow
       ].join(', ')}
       onPress={() => router.push(`/history?employeeId=${employeeId}&month=${month}`)}
     >
-      {badges.length > 0 && (
-        <View style={styles.badges}>
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </View>
-      )}
+      <BadgeRow>
+        {badges.map((badge) => (
+          <Badge key={badge.label} {...badge} />
+        ))}
+      </BadgeRow>
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: spacing.xs },
-});

@@ -1,57 +1,39 @@
-import { getDateMonth } from '@larkshift/domain/time/calendarDates';
 import type { TimesheetRow } from '@larkshift/domain/timesheets/contracts';
-import { getCompletedCloseId } from '@larkshift/domain/timesheets/payrollPeriod';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
 import { EmptyState, NoResults } from '@/components/ui/EmptyState';
 import { GroupedList, type ListSection } from '@/components/ui/GroupedList';
-import { SearchField } from '@/components/ui/SearchField';
 import { combineQueryResults, mapQueryResult } from '@/hooks/queries/queryResult';
-import { useToday } from '@/hooks/time/useCurrentTime';
-import { useCloseBlockers } from '@/hooks/timesheets/useCloseBlockers';
-import { usePayrollPeriod } from '@/hooks/timesheets/usePayrollPeriod';
-import { useTimesheetRows } from '@/hooks/timesheets/useTimesheetRows';
-import { useTimesheetTotals } from '@/hooks/timesheets/useTimesheetTotals';
+import { useFormatters } from '@/hooks/time/useFormatters';
+import type { MonthTimesheets } from '@/hooks/timesheets/useMonthTimesheets';
+import { capitalizeText } from '@/i18n/formatters';
 
 import { BlockerRow, type NamedBlocker } from './BlockerRow';
 import { PersonTimesheetRow } from './PersonTimesheetRow';
-import { TimesheetTotalsCard } from './TimesheetTotalsCard';
 
 type ListItem = NamedBlocker | TimesheetRow;
 
 interface TimesheetListProps {
-  month: string;
-  onChangeMonth: (month: string) => void;
-  /** Null while the search field is hidden. */
-  searchText: string | null;
-  onChangeSearchText: (searchText: string) => void;
+  timesheets: MonthTimesheets;
+  /** Hides the blockers, and names the month, since `header` then has no month stepper. */
+  isSearching: boolean;
+  header: ReactNode;
 }
 
 function getItemKey(item: ListItem): string {
-  return 'type' in item ? (item.requestId ?? `${item.employeeId}/${item.date}`) : item.employeeId;
+  if (!('type' in item)) return item.employeeId;
+  return item.requestId ?? `${item.employeeId}/${item.date}/${item.type}`;
 }
 
 export function TimesheetList({
-  month,
-  onChangeMonth,
-  searchText,
-  onChangeSearchText,
+  timesheets: { month, period, blockerList, totals, rows },
+  isSearching,
+  header,
 }: TimesheetListProps): ReactNode {
   const { t } = useTranslation();
-  const currentMonth = getDateMonth(useToday());
-  const period = usePayrollPeriod(month);
-  const closeId = getCompletedCloseId(period.data);
-  const blockerList = useCloseBlockers(month);
-  const totals = useTimesheetTotals(month, closeId);
-  const rows = useTimesheetRows(month, closeId, searchText ?? '');
-
+  const { formatMonth } = useFormatters();
   const { blockers = [], blockerCount = 0, blockedEmployeeIds = [] } = blockerList.data ?? {};
-  const overview = combineQueryResults({
-    totals,
-    blockedCount: mapQueryResult(blockerList, () => blockedEmployeeIds.length),
-  });
   // The rows do not wait for the totals, but a failure of either offers the same retry.
   const content = combineQueryResults({
     period,
@@ -67,9 +49,13 @@ export function TimesheetList({
         blockerCount > blockers.length
           ? t('timesheets.firstBlockers', { listedCount: blockers.length, blockerCount })
           : undefined,
-      items: searchText ? [] : blockers,
+      items: isSearching ? [] : blockers,
     },
-    { key: 'people', title: t('timesheets.people'), items: rows.data ?? [] },
+    {
+      key: 'people',
+      title: isSearching ? capitalizeText(formatMonth(month)) : t('timesheets.people'),
+      items: rows.data ?? [],
+    },
   ];
 
   return (
@@ -88,34 +74,9 @@ export function TimesheetList({
         )
       }
       onEndReached={rows.loadMore}
-      header={
-        searchText === null ? (
-          <>
-            <TimesheetTotalsCard
-              month={month}
-              lastMonth={currentMonth}
-              onChangeMonth={onChangeMonth}
-              isLoading={overview.status === 'loading'}
-              overview={overview.status === 'ready' ? overview.data : undefined}
-            />
-            {period.data?.status === 'closed' && (
-              <Banner tone="success" icon="lock-closed-outline" message={t('timesheets.closed')} />
-            )}
-            {period.data?.status === 'closing' && (
-              <Banner tone="warning" icon="hourglass-outline" message={t('timesheets.closing')} />
-            )}
-          </>
-        ) : (
-          <SearchField
-            label={t('timesheets.search')}
-            value={searchText}
-            onChange={onChangeSearchText}
-            autoFocus
-          />
-        )
-      }
+      header={header}
       empty={
-        searchText ? (
+        isSearching ? (
           <NoResults />
         ) : (
           <EmptyState

@@ -58,6 +58,7 @@ export const documents = {
     sections: {
       unassigned: 'Choose who these belong to',
       refused: 'Can’t be sent',
+      repeated: 'Check: several files for one person',
       matched: 'Matched',
       sent: 'Sent',
     },
@@ -70,6 +71,13 @@ export const documents = {
     assign: 'Choose employee',
     goesTo: 'Goes to {{name}} ({{employeeNo}})',
     remove: 'Leave this file out',
+    exit: {
+      title_one: 'Leave with 1 file not sent?',
+      title_other: 'Leave with {{count, number}} files not sent?',
+      message: 'You can choose them again later. A payslip that was sent is never sent twice.',
+      confirm: 'Leave',
+      cancel: 'Stay',
+    },
     submit_zero: 'Send payslips',
     submit_one: 'Send {{count, number}} payslip',
     submit_other: 'Send {{count, number}} payslips',

@@ -45,6 +45,13 @@ export const employeeImport = {
     message: 'Each person sets a password from their e-mail, then signs in with the code {{code}}.',
     viewEmployees: 'View employees',
   },
+  exit: {
+    title: 'Leave while importing?',
+    message:
+      'The import continues while the app is open, but you won’t see if it fails. To finish it later, choose the same file again: nobody is created twice.',
+    confirm: 'Leave',
+    cancel: 'Stay',
+  },
   invites: {
     sending: 'Sending invitations: {{doneCount, number}} of {{totalCount, number}}',
     sent_one: '1 invitation sent.',
@@ -63,6 +70,8 @@ export const employeeImport = {
     duplicate_value: '“{{value}}” is also on row {{otherRowNumber}}.',
     email_in_use: '{{value}} already has an account outside your company. Use another address.',
     employee_no_in_use: 'Someone with another e-mail already has the employee ID “{{value}}”.',
+    error_value:
+      'This cell shows “{{value}}” instead of a value. Fix the formula, or type the value.',
     extra_cells:
       '“{{value}}” is past the last column. Put quotes around values that contain a comma or semicolon.',
     invalid_allowance: '“{{value}}” isn’t a number of days from 0 to 366, in steps of 0.5.',
@@ -96,4 +105,6 @@ export const employeeImportViolations = {
     'Row {{rowNumber}} has a stray quotation mark. Remove it, or save the file as .xlsx.',
   import_unreadable_workbook:
     'We couldn’t open this workbook. Save it again as “Excel Workbook (.xlsx)” and retry.',
+  import_workbook_too_large:
+    'This workbook holds too much data (over {{maxSizeMb}} MB once opened). Copy the list of people into a new workbook.',
 };

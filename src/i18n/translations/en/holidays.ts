@@ -33,7 +33,7 @@ export const holidays = {
     removed: 'Holiday removed',
   },
   import: {
-    action: 'Import a calendar file',
+    action: 'Import',
     title: 'Import holidays',
     chooseFile: 'Choose a calendar file',
     fileHint: 'An .ics file of up to 1 MB',

@@ -23,7 +23,6 @@ export const shiftPlanning = {
   noCenters: {
     title: 'Add a center first',
     message: 'Every shift takes place at a work center.',
-    action: 'Add a center',
   },
   progress: {
     checking: 'Checking for clashes: {{doneCount, number}} of {{totalCount, number}} people',

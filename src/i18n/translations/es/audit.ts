@@ -36,7 +36,7 @@ export const audit: typeof en.audit = {
     employee_deactivated: 'Cuenta desactivada',
     employee_reactivated: 'Cuenta reactivada',
     leave_adjusted: 'Saldo de vacaciones ajustado',
-    request_filed: 'Solicitud registrada por RR. HH.',
+    request_filed: 'Solicitud registrada por RR.\u00a0HH.',
     request_approved: 'Solicitud aprobada',
     request_declined: 'Solicitud rechazada',
     leave_shortened: 'Ausencia acortada',

@@ -59,6 +59,7 @@ export const documents: typeof en.documents = {
     sections: {
       unassigned: 'Elige de quién son',
       refused: 'No se pueden enviar',
+      repeated: 'Revisa: varios archivos para una persona',
       matched: 'Con destinatario',
       sent: 'Enviadas',
     },
@@ -71,6 +72,13 @@ export const documents: typeof en.documents = {
     assign: 'Elegir persona',
     goesTo: 'Para {{name}} ({{employeeNo}})',
     remove: 'No enviar este archivo',
+    exit: {
+      title_one: '¿Salir con 1 archivo sin enviar?',
+      title_other: '¿Salir con {{count, number}} archivos sin enviar?',
+      message: 'Podrás volver a elegirlos más tarde. Una nómina ya enviada no se envía dos veces.',
+      confirm: 'Salir',
+      cancel: 'Quedarme',
+    },
     submit_zero: 'Enviar nóminas',
     submit_one: 'Enviar {{count, number}} nómina',
     submit_other: 'Enviar {{count, number}} nóminas',

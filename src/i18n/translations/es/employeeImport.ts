@@ -48,6 +48,13 @@ export const employeeImport: typeof en.employeeImport = {
     message: 'Cada persona crea su contraseña desde el correo y entra con el código {{code}}.',
     viewEmployees: 'Ver empleados',
   },
+  exit: {
+    title: '¿Salir durante la importación?',
+    message:
+      'La importación sigue mientras la aplicación esté abierta, pero no verás si falla. Para terminarla más tarde, vuelve a elegir el mismo archivo: no se duplica a nadie.',
+    confirm: 'Salir',
+    cancel: 'Quedarme',
+  },
   invites: {
     sending: 'Enviando invitaciones: {{doneCount, number}} de {{totalCount, number}}',
     sent_one: '1 invitación enviada.',
@@ -66,14 +73,16 @@ export const employeeImport: typeof en.employeeImport = {
     duplicate_value: '«{{value}}» también está en la fila {{otherRowNumber}}.',
     email_in_use: '{{value}} ya tiene una cuenta fuera de tu empresa. Usa otra dirección.',
     employee_no_in_use: 'Alguien con otro correo ya tiene el número de empleado «{{value}}».',
+    error_value:
+      'Esta celda muestra «{{value}}» en lugar de un valor. Corrige la fórmula o escribe el valor.',
     extra_cells:
       '«{{value}}» queda después de la última columna. Pon entre comillas los valores con coma o punto y coma.',
     invalid_allowance: '«{{value}}» no es un número de días entre 0 y 366, en pasos de 0,5.',
     invalid_email: '«{{value}}» no es una dirección de correo.',
-    invalid_role: '«{{value}}» no es un rol. Usa Empleado, Responsable o RR. HH.',
+    invalid_role: '«{{value}}» no es un rol. Usa Empleado, Responsable o RR.\u00a0HH.',
     invalid_weekdays: '«{{value}}» no se entiende. Escribe los días como L-V o lun, mié, sáb.',
     manager_cycle: 'La cadena de responsables que pasa por «{{value}}» forma un círculo.',
-    manager_not_eligible: '«{{value}}» debe estar en activo y ser responsable o de RR. HH.',
+    manager_not_eligible: '«{{value}}» debe estar en activo y ser responsable o de RR.\u00a0HH.',
     missing_email_column: 'Falta la columna del correo. Añade una llamada «Correo electrónico».',
     missing_employee_no_column:
       'Falta la columna del número de empleado. Añade una llamada «Número de empleado».',
@@ -100,4 +109,6 @@ export const employeeImportViolations: typeof en.employeeImportViolations = {
     'La fila {{rowNumber}} tiene unas comillas sueltas. Quítalas o guarda el archivo como .xlsx.',
   import_unreadable_workbook:
     'No hemos podido abrir este libro. Guárdalo de nuevo como «Libro de Excel (.xlsx)» y vuelve a intentarlo.',
+  import_workbook_too_large:
+    'Este libro contiene demasiados datos (más de {{maxSizeMb}} MB al abrirlo). Copia la lista de personas en un libro nuevo.',
 };

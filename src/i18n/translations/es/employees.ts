@@ -6,10 +6,10 @@ export const employees: typeof en.employees = {
   groups: {
     active: 'En activo',
     not_signed_in: 'Sin acceder',
-    managers: 'Responsables y RR. HH.',
+    managers: 'Responsables y RR.\u00a0HH.',
     deactivated: 'Cuenta desactivada',
   },
-  badges: { invited: 'Sin acceder', manager: 'Responsable', hr: 'RR. HH.' },
+  badges: { invited: 'Sin acceder', manager: 'Responsable', hr: 'RR.\u00a0HH.' },
   emptyGroups: {
     active: {
       title: 'Aún no trabaja nadie aquí',
@@ -70,16 +70,16 @@ export const employees: typeof en.employees = {
     optional: 'Opcional',
     accessSection: 'Rol y equipo',
     noManager: 'Sin responsable',
-    noManagerHint: 'Sin responsable, las solicitudes van a RR. HH.',
+    noManagerHint: 'Sin responsable, las solicitudes van a RR.\u00a0HH.',
     weekdaysHint: 'Las ausencias solo cuentan en estos días.',
     weekdayRequired: 'Elige al menos un día.',
     allowanceHint: 'Se aplica desde este año. Los anteriores no cambian.',
     recountNotice: 'Sus ausencias de hoy en adelante se volverán a contar con estos cambios.',
   },
   reportsReleased_one:
-    '{{count, number}} persona se quedará sin responsable y sus solicitudes irán a RR. HH.',
+    '{{count, number}} persona se quedará sin responsable y sus solicitudes irán a RR.\u00a0HH.',
   reportsReleased_other:
-    '{{count, number}} personas se quedarán sin responsable y sus solicitudes irán a RR. HH.',
+    '{{count, number}} personas se quedarán sin responsable y sus solicitudes irán a RR.\u00a0HH.',
   person: {
     title: 'Ficha',
     edit: 'Editar',
@@ -123,8 +123,8 @@ export const employeesViolations: typeof en.employeesViolations = {
   email_in_use: '{{email}} ya tiene una cuenta. Usa otra dirección.',
   employee_no_in_use: '{{name}} ya tiene el número de empleado {{employeeNo}}.',
   last_hr_administrator:
-    'La empresa necesita a alguien en activo que administre RR. HH. Da antes ese rol a otra persona.',
+    'La empresa necesita a alguien en activo que administre RR.\u00a0HH. Da antes ese rol a otra persona.',
   manager_not_eligible:
-    'Para tener equipo, {{name}} debe estar en activo y ser responsable o de RR. HH.',
+    'Para tener equipo, {{name}} debe estar en activo y ser responsable o de RR.\u00a0HH.',
   reporting_cycle: '{{name}} no puede ser su responsable: la jerarquía formaría un círculo.',
 };

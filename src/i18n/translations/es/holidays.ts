@@ -15,7 +15,7 @@ export const holidays: typeof en.holidays = {
     message: 'Los festivos no se descuentan de las vacaciones. Añádelos o importa un calendario.',
   },
   add: {
-    action: 'Añadir un festivo',
+    action: 'Añadir festivo',
     title: 'Nuevo festivo',
     submit: 'Añadir festivo',
     success: 'Festivo añadido',
@@ -34,7 +34,7 @@ export const holidays: typeof en.holidays = {
     removed: 'Festivo eliminado',
   },
   import: {
-    action: 'Importar un calendario',
+    action: 'Importar',
     title: 'Importar festivos',
     chooseFile: 'Elegir un archivo de calendario',
     fileHint: 'Un archivo .ics de hasta 1 MB',

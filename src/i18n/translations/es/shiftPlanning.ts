@@ -25,7 +25,6 @@ export const shiftPlanning: typeof en.shiftPlanning = {
   noCenters: {
     title: 'Primero añade un centro',
     message: 'Cada turno tiene lugar en un centro de trabajo.',
-    action: 'Añadir un centro',
   },
   progress: {
     checking: 'Buscando conflictos: {{doneCount, number}} de {{totalCount, number}} personas',

@@ -9,7 +9,7 @@ export const timesheets: typeof en.timesheets = {
   people: 'Horas por persona',
   closed: 'Este mes está cerrado. Sus totales son definitivos.',
   closing:
-    'Este mes se está cerrando. Si el aviso no desaparece, RR. HH. puede cerrarlo de nuevo o reabrirlo.',
+    'Este mes se está cerrando. Si el aviso no desaparece, RR.\u00a0HH. puede cerrarlo de nuevo o reabrirlo.',
   empty: {
     title: 'No hay hojas de horas este mes',
     message: 'Cada persona aparece desde el mes en que se incorpora. Prueba con un mes posterior.',

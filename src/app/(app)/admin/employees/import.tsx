@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ImportActions } from '@/components/screens/employeeImport/ImportActions';
 import { ImportIntro } from '@/components/screens/employeeImport/ImportIntro';
 import { ImportPreviewList } from '@/components/screens/employeeImport/ImportPreviewList';
+import { ImportSummary } from '@/components/screens/employeeImport/ImportSummary';
 import { InviteStatus } from '@/components/screens/employeeImport/InviteStatus';
+import { ErrorBanner } from '@/components/ui/Banner';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -17,7 +20,7 @@ export default function EmployeeImportScreen(): ReactNode {
   const { code } = useSession().company;
   const delivery = useInviteDelivery();
   const employeeImport = useEmployeeImport(delivery.sendInvites);
-  const { fileName, preview, people, isDone } = employeeImport;
+  const { preview, people, isDone } = employeeImport;
 
   return (
     <Screen
@@ -25,9 +28,14 @@ export default function EmployeeImportScreen(): ReactNode {
       footer={!delivery.progress && <ImportActions employeeImport={employeeImport} />}
     >
       {preview && !isDone ? (
-        <ImportPreviewList fileName={fileName} preview={preview} people={people} />
+        <ImportPreviewList
+          problems={preview.problems}
+          people={people}
+          header={<ImportSummary employeeImport={employeeImport} preview={preview} />}
+        />
       ) : (
         <ScrollContent>
+          <ErrorBanner error={employeeImport.readError} />
           {isDone && (
             <EmptyState
               icon="checkmark"
@@ -40,6 +48,15 @@ export default function EmployeeImportScreen(): ReactNode {
           {!isDone && <ImportIntro />}
         </ScrollContent>
       )}
+      <DiscardGuard
+        hasUnsavedChanges={employeeImport.progress !== null || delivery.progress !== null}
+        texts={{
+          title: t('employeeImport.exit.title'),
+          message: t('employeeImport.exit.message'),
+          confirmLabel: t('employeeImport.exit.confirm'),
+          cancelLabel: t('employeeImport.exit.cancel'),
+        }}
+      />
     </Screen>
   );
 }

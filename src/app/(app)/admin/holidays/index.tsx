@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { HolidayList } from '@/components/screens/holidays/HolidayList';
 import { YearStepper } from '@/components/screens/holidays/YearStepper';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useCenterOptions } from '@/hooks/company/useCenterOptions';
 import { useHolidayParams } from '@/hooks/holidays/useHolidayParams';
@@ -18,25 +18,28 @@ export default function HolidaysScreen(): ReactNode {
   const [centerId, setCenterId] = useState(initialParams.centerId);
   const centerOptions = useCenterOptions();
   const params = centerId ? { year, centerId } : { year };
-  const openNewHoliday = (): void => router.push({ pathname: '/admin/holidays/new', params });
 
   return (
     <Screen
       title={t('holidays.title')}
-      action={<IconButton icon="add" label={t('holidays.add.action')} onPress={openNewHoliday} />}
       footer={
-        <Button
-          label={t('holidays.import.action')}
-          icon="download-outline"
-          variant="tinted"
-          onPress={() => router.push({ pathname: '/admin/holidays/import', params })}
-        />
+        <ButtonRow>
+          <Button
+            label={t('holidays.import.action')}
+            icon="download-outline"
+            variant="tinted"
+            onPress={() => router.push({ pathname: '/admin/holidays/import', params })}
+          />
+          <Button
+            label={t('holidays.add.action')}
+            onPress={() => router.push({ pathname: '/admin/holidays/new', params })}
+          />
+        </ButtonRow>
       }
     >
       <HolidayList
         year={year}
         centerId={centerId}
-        onAdd={openNewHoliday}
         header={
           <>
             <YearStepper year={year} onChange={setYear} />

@@ -23,7 +23,7 @@ test.each([
   ['role', 'hr', 'HR administrator'],
   ['startDate', '2027-03-15', '15 Mar 2027'],
   ['status', 'declined', 'Declined'],
-  ['theoreticalMinutes', 450, '7 h 30 m'],
+  ['theoreticalMinutes', 450, '7\u00a0h\u00a030\u00a0m'],
   ['timeRange', '22:00 – 06:00', '10:00 PM – 6:00 AM'],
   ['timezone', 'America/New_York', 'America/New York'],
   ['workWeekdays', [1, 2, 3, 4, 5], 'Mon – Fri'],

@@ -1,49 +1,7 @@
-import { DEFAULT_EMPLOYEE_DETAILS } from '@larkshift/domain/employees/employeeDetails';
-import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 
-import { EmployeeIdentityFields } from '@/components/screens/employees/EmployeeIdentityFields';
-import { EmployeeLeaveFields } from '@/components/screens/employees/EmployeeLeaveFields';
-import { EmployeeTeamFields } from '@/components/screens/employees/EmployeeTeamFields';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { useCenterOptions } from '@/hooks/company/useCenterOptions';
-import { omitFieldError, showFieldError, useEmployeeForm } from '@/hooks/employees/useEmployeeForm';
-import { useServerMutation } from '@/hooks/queries/useServerMutation';
-import { inviteEmployee } from '@/services/invites.service';
+import { InviteEmployeeForm } from '@/components/screens/employees/InviteEmployeeForm';
 
 export default function InviteEmployeeScreen(): ReactNode {
-  const { t } = useTranslation();
-  const [inviteId] = useState(randomUUID);
-  const [firstCenter, secondCenter] = useCenterOptions();
-  const invite = useServerMutation(inviteEmployee);
-  const form = useEmployeeForm({
-    ...DEFAULT_EMPLOYEE_DETAILS,
-    fullName: '',
-    email: '',
-    employeeNo: '',
-    defaultCenterId: firstCenter && !secondCenter ? firstCenter.value : null,
-  });
-
-  return (
-    <FormScreen
-      title={t('employees.invite')}
-      submitLabel={t('employees.form.send')}
-      onSubmit={form.handleSubmit((invitee) =>
-        invite.mutate(
-          { ...invitee, inviteId },
-          { onError: (error) => showFieldError(form, error) },
-        ),
-      )}
-      isDirty={form.formState.isDirty}
-      mutation={omitFieldError(invite)}
-      successMessage={t(
-        invite.data?.isMailSent ? 'employees.form.sent' : 'employees.form.mailFailed',
-      )}
-    >
-      <EmployeeIdentityFields form={form} showsEmail />
-      <EmployeeTeamFields form={form} />
-      <EmployeeLeaveFields form={form} />
-    </FormScreen>
-  );
+  return <InviteEmployeeForm />;
 }

@@ -1,72 +1,9 @@
-import { addHolidaysContract } from '@larkshift/domain/holidays/contracts';
-import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 
-import { HolidayScopeRow } from '@/components/screens/holidays/HolidayScopeRow';
-import { ImportedDayRow } from '@/components/screens/holidays/ImportedDayRow';
-import { RemoveShiftsRow } from '@/components/screens/holidays/RemoveShiftsRow';
-import { YearStepper } from '@/components/screens/holidays/YearStepper';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { FormScreen } from '@/components/ui/FormScreen';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { Section } from '@/components/ui/Section';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { useHolidayImport } from '@/hooks/holidays/useHolidayImport';
+import { HolidayImportForm } from '@/components/screens/holidays/HolidayImportForm';
 import { useHolidayParams } from '@/hooks/holidays/useHolidayParams';
-import { useCallableMutation } from '@/hooks/queries/useServerMutation';
 
 export default function HolidayImportScreen(): ReactNode {
-  const { t } = useTranslation();
-  const params = useHolidayParams();
-  const [centerId, setCenterId] = useState(params.centerId);
-  const [removeShifts, setRemoveShifts] = useState(false);
-  const { year, changeYear, fileName, pickFile, preview, days, toggleDay } = useHolidayImport(
-    params.year,
-    centerId,
-  );
-  const addition = useCallableMutation(addHolidaysContract);
-  const holidays = days
-    .filter(({ status }) => status === 'selected')
-    .map(({ date, name }) => ({ date, name }));
-  const count = holidays.length;
-
-  return (
-    <FormScreen
-      title={t('holidays.import.title')}
-      submitLabel={
-        count > 0 ? t('holidays.import.submit', { count }) : t('holidays.import.submitEmpty')
-      }
-      onSubmit={() => addition.mutate({ centerId, holidays, removeShifts })}
-      isSubmitDisabled={count === 0}
-      isDirty={count > 0}
-      mutation={addition}
-      successMessage={t('holidays.import.success', { count: addition.data?.addedCount ?? 0 })}
-    >
-      <YearStepper year={year} onChange={changeYear} />
-      <Section footer={t('holidays.recountNotice')}>
-        <ListRow
-          leading={<IconTile icon="calendar-outline" tone="primary" />}
-          title={fileName ?? t('holidays.import.chooseFile')}
-          subtitle={t(fileName ? 'holidays.import.chooseAnother' : 'holidays.import.fileHint')}
-          onPress={pickFile}
-        />
-        <HolidayScopeRow centerId={centerId} onChange={setCenterId} />
-        <RemoveShiftsRow
-          label={t('holidays.import.removeShifts')}
-          value={removeShifts}
-          onChange={setRemoveShifts}
-        />
-      </Section>
-      {preview.isPending && <Skeleton />}
-      <ErrorBanner error={preview.error} />
-      {days.length > 0 && (
-        <Section title={t('holidays.import.days')}>
-          {days.map((day) => (
-            <ImportedDayRow key={day.date} day={day} onToggle={() => toggleDay(day.date)} />
-          ))}
-        </Section>
-      )}
-    </FormScreen>
-  );
+  const { year, centerId } = useHolidayParams();
+  return <HolidayImportForm initialYear={year} initialCenterId={centerId} />;
 }

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordFormLoader } from '@/components/screens/company/RecordFormLoader';
 import { EditEmployeeForm } from '@/components/screens/employees/EditEmployeeForm';
-import { EmployeeFormLoader } from '@/components/screens/employees/EmployeeFormLoader';
 
 export default function EditEmployeeScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmployeeFormLoader title={t('employees.form.editTitle')}>
+    <RecordFormLoader title={t('employees.form.editTitle')} collectionName="employees">
       {(employee) => <EditEmployeeForm employee={employee} />}
-    </EmployeeFormLoader>
+    </RecordFormLoader>
   );
 }

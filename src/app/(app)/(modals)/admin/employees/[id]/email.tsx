@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordFormLoader } from '@/components/screens/company/RecordFormLoader';
 import { ChangeEmailForm } from '@/components/screens/employees/ChangeEmailForm';
-import { EmployeeFormLoader } from '@/components/screens/employees/EmployeeFormLoader';
 
 export default function ChangeEmailScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmployeeFormLoader title={t('employees.changeEmail.title')}>
+    <RecordFormLoader title={t('employees.changeEmail.title')} collectionName="employees">
       {(employee) => <ChangeEmailForm employee={employee} />}
-    </EmployeeFormLoader>
+    </RecordFormLoader>
   );
 }

@@ -1,30 +1,12 @@
 import type { ImportedPerson } from '@larkshift/domain/employeeImport/contracts';
-import type { ImportProblem } from '@larkshift/domain/employeeImport/importProblem';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/time/useFormatters';
 import { formatWeekdays } from '@/i18n/formatWeekdays';
-
-export function ProblemRow({ problem }: { problem: ImportProblem }): ReactNode {
-  const { t } = useTranslation();
-  const { code, rowNumber, columnName } = problem;
-  return (
-    <ListRow
-      leading={<IconTile icon="alert-circle-outline" tone="danger" />}
-      title={
-        columnName === null
-          ? t('employeeImport.preview.row', { rowNumber })
-          : t('employeeImport.preview.cell', { rowNumber, columnName })
-      }
-      subtitle={t(`employeeImport.problems.${code}`, { replace: problem })}
-    />
-  );
-}
 
 export function ImportedPersonRow({ person }: { person: ImportedPerson }): ReactNode {
   const { t } = useTranslation();
