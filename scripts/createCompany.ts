@@ -7,7 +7,7 @@ import { createCompany } from '../functions/src/company/createCompany';
 import { createServerContext } from '../functions/src/core/context';
 import { parseCreateCompanyOptions, USAGE } from './parseCreateCompanyOptions';
 
-function checkEmulatorVariables(): void {
+function prepareEmulatorEnvironment(): void {
   const firestoreHost = process.env.FIRESTORE_EMULATOR_HOST;
   const authHost = process.env.FIREBASE_AUTH_EMULATOR_HOST;
   // With only one, the account and its records would be written to different backends.
@@ -30,7 +30,7 @@ function describeFailure(error: unknown): string {
 async function runCommand(): Promise<void> {
   const options = parseCreateCompanyOptions(process.argv.slice(2), process.env.GCLOUD_PROJECT);
   if (!options) return console.log(USAGE);
-  checkEmulatorVariables();
+  prepareEmulatorEnvironment();
 
   const app = initializeApp({ projectId: options.project });
   try {

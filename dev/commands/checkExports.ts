@@ -5,8 +5,8 @@ import path from 'node:path';
 import { execa } from 'execa';
 
 import { PROJECT_ID } from '../emulators/emulatorSettings';
+import { EXPO_ENVIRONMENT } from '../processes/expoEnvironment';
 import { runCommand } from '../processes/runCommand';
-import { EXPO_ENVIRONMENT } from '../processes/startMetro';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
 
 const EXPORT_DIRECTORY = '.cache/export';

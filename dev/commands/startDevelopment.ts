@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import firebaseConfig from '../../firebase.json';
 import { EMULATOR_PORTS } from '../emulators/emulatorSettings';
 import { startEmulators } from '../emulators/startEmulators';
-import { assertPortsFree } from '../processes/prerequisites';
+import { assertPortsFree } from '../processes/assertPortsFree';
 import { runCommand } from '../processes/runCommand';
 import { startMetro } from '../processes/startMetro';
 import { startService } from '../processes/startService';

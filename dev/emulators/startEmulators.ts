@@ -4,8 +4,9 @@ import path from 'node:path';
 
 import { execa } from 'execa';
 
-import { assertEmulatorToolsInstalled, assertPortsFree } from '../processes/prerequisites';
+import { assertPortsFree } from '../processes/assertPortsFree';
 import { startService } from '../processes/startService';
+import { assertEmulatorToolsInstalled } from './assertEmulatorToolsInstalled';
 import {
   EMULATOR_PORTS,
   type EmulatorPorts,

@@ -2,12 +2,8 @@ import type { Dependencies } from '@/ports/dependencies';
 
 import { createFakeBiometrics, type FakeBiometrics } from './createFakeBiometrics';
 import { createFakeConnectivity, type FakeConnectivity } from './createFakeConnectivity';
-import {
-  createFakeFilePicker,
-  createFakeLocalFiles,
-  type FakeFilePicker,
-  type FakeLocalFiles,
-} from './createFakeFiles';
+import { createFakeFilePicker, type FakeFilePicker } from './createFakeFilePicker';
+import { createFakeLocalFiles, type FakeLocalFiles } from './createFakeLocalFiles';
 import {
   createFakeLocalNotifications,
   type FakeLocalNotifications,

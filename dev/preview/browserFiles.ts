@@ -1,6 +1,6 @@
 import type { FilePicker, LocalFile, LocalFiles } from '@/ports/files';
 
-import type { FakeLocalFiles } from '../fakes/createFakeFiles';
+import type { FakeLocalFiles } from '../fakes/createFakeLocalFiles';
 
 function readBrowserFile(file: File): Promise<LocalFile> {
   return new Promise((resolve, reject) => {

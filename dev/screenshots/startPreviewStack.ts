@@ -5,8 +5,8 @@ import { execa } from 'execa';
 import sirv from 'sirv';
 
 import { startTestEmulators } from '../emulators/startEmulators';
-import { assertPortsFree } from '../processes/prerequisites';
-import { EXPO_ENVIRONMENT } from '../processes/startMetro';
+import { assertPortsFree } from '../processes/assertPortsFree';
+import { EXPO_ENVIRONMENT } from '../processes/expoEnvironment';
 
 const PREVIEW_PORT = 18082;
 

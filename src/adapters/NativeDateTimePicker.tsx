@@ -31,9 +31,16 @@ function AndroidPicker(props: DateTimePickerProps): ReactNode {
       is24Hour: getCalendars()[0].uses24hourClock ?? true,
       onValueChange: (_event, date) => selectPickerDate(props, date),
       onDismiss: props.onDismiss,
+      // The caller would otherwise consider the dialog open, and never open another.
+      onError: props.onDismiss,
     }),
   );
-  useEffect(() => openDialog(), []);
+  const { mode } = props;
+  useEffect(() => {
+    openDialog();
+    // The dialog belongs to the activity, so it would outlive its screen or a sign-out.
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
+  }, [mode]);
   return null;
 }
 
@@ -42,7 +49,11 @@ function IosPicker(props: DateTimePickerProps): ReactNode {
   const colors = useColors();
   const [date, setDate] = useState(() => toPickerDate(props));
   return (
-    <Sheet title={props.label} onClose={props.onDismiss}>
+    <Sheet
+      title={props.label}
+      onClose={props.onDismiss}
+      footer={<Button label={t('common.done')} onPress={() => selectPickerDate(props, date)} />}
+    >
       <SystemPicker
         mode={props.mode}
         display={props.mode === 'date' ? 'inline' : 'spinner'}
@@ -52,7 +63,6 @@ function IosPicker(props: DateTimePickerProps): ReactNode {
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}
         style={styles.picker}
       />
-      <Button label={t('common.done')} onPress={() => selectPickerDate(props, date)} />
     </Sheet>
   );
 }

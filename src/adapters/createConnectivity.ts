@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { Connectivity } from '@/ports/connectivity';
 
@@ -12,6 +13,10 @@ export function createConnectivity(): Connectivity {
     // null means unknown, which must not stop the app from trying.
     isOnline = isConnected !== false;
     listeners.forEach((listener) => listener());
+  });
+  // iOS reports no change that happens in the background, so isOnline could stay false for good.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
   });
 
   return {

@@ -18,9 +18,14 @@ async function createChannel(): Promise<void> {
   });
 }
 
-function toPermission(status: { granted: boolean; canAskAgain: boolean }): NotificationPermission {
-  if (status.granted) return 'granted';
-  return status.canAskAgain ? 'undetermined' : 'denied';
+function toPermission({
+  granted,
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  // On Android 13 and later, only `status` shows that the app's notifications are disabled.
+  if (granted) return status === 'granted' ? 'granted' : 'denied';
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 async function scheduleNotification(

@@ -7,28 +7,36 @@ import { applyDeadline } from '@/services/networkErrors';
 
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 
-/** Android can turn location services on from a system dialog, which rejects when declined. */
 async function ensureServicesEnabled(): Promise<boolean> {
-  if (await Location.hasServicesEnabledAsync()) return true;
-  if (Platform.OS !== 'android') return false;
-  return Location.enableNetworkProviderAsync().then(
-    () => true,
-    () => false,
-  );
+  // Shows a system dialog if the provider is off, and rejects when declined. GPS may still be on.
+  if (Platform.OS === 'android') await Location.enableNetworkProviderAsync().catch(() => undefined);
+  return Location.hasServicesEnabledAsync();
+}
+
+function isApproximate({ ios, android }: Location.LocationPermissionResponse): boolean {
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
+}
+
+/** On Android every request pauses the activity, which the app lock treats as the background. */
+async function ensurePermission(): Promise<Location.LocationPermissionResponse> {
+  const permission = await Location.getForegroundPermissionsAsync();
+  if (permission.granted && !isApproximate(permission)) return permission;
+  return Location.requestForegroundPermissionsAsync();
 }
 
 async function readLocation(): Promise<LocationResult> {
   if (!(await ensureServicesEnabled())) return { status: 'services_off' };
 
-  const permission = await Location.requestForegroundPermissionsAsync();
+  const permission = await ensurePermission();
   if (!permission.granted) return { status: 'denied' };
-  if (permission.ios?.accuracy === 'reduced' || permission.android?.accuracy === 'coarse') {
-    return { status: 'approximate' };
-  }
+  if (isApproximate(permission)) return { status: 'approximate' };
 
-  // The call has no timeout option and can hang. The deadline excludes the permission dialog.
+  // The call has no timeout option and can hang. The deadline excludes every dialog.
   const { coords, timestamp, mocked } = await applyDeadline(
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+    Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog: false,
+    }),
     FIX_TIMEOUT_MS,
   );
   return {

@@ -1,10 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
 
+import { simulateAppState } from '../../../tests/support/simulateAppState';
 import { createConnectivity } from '../createConnectivity';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 function emitNetworkState(state) {
@@ -26,6 +28,16 @@ test('notifies a subscriber of a change', () => {
   createConnectivity().subscribe(listener);
   emitNetworkState({ isConnected: false });
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('detects a connection that returned while the app was in the background', () => {
+  const setAppState = simulateAppState();
+  const connectivity = createConnectivity();
+  emitNetworkState({ isConnected: false });
+  setAppState('background');
+  NetInfo.refresh.mockImplementation(async () => emitNetworkState({ isConnected: true }));
+  setAppState('active');
+  expect(connectivity.isOnline()).toBe(true);
 });
 
 test("turns off NetInfo's reachability polling", () => {

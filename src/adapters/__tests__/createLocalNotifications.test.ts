@@ -24,9 +24,10 @@ const REMINDER = { id: 'first', title: 'Shift', body: 'Starts soon', path: '/', 
 afterEach(() => jest.restoreAllMocks());
 
 test.each([
-  [{ granted: true, canAskAgain: true }, 'granted'],
-  [{ granted: false, canAskAgain: true }, 'undetermined'],
-  [{ granted: false, canAskAgain: false }, 'denied'],
+  [{ granted: true, status: 'granted', canAskAgain: true }, 'granted'],
+  [{ granted: true, status: 'denied', canAskAgain: true }, 'denied'],
+  [{ granted: false, status: 'denied', canAskAgain: true }, 'undetermined'],
+  [{ granted: false, status: 'denied', canAskAgain: false }, 'denied'],
 ])('reads the permission %j as %s', async (status, expectedPermission) => {
   Notifications.getPermissionsAsync.mockResolvedValue(status);
   expect(await createLocalNotifications().getPermission()).toBe(expectedPermission);

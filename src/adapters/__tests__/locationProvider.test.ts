@@ -7,6 +7,7 @@ jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   hasServicesEnabledAsync: jest.fn(),
   enableNetworkProviderAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
@@ -15,6 +16,8 @@ const POSITION = { coords: { latitude: 40, longitude: -3, accuracy: null }, time
 
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.clearAllMocks();
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   Location.getCurrentPositionAsync.mockResolvedValue(POSITION);
@@ -46,6 +49,18 @@ test.each([
   expect(await locationProvider.readLocation()).toEqual({ status });
 });
 
+test('does not request a permission that it already has', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  await locationProvider.readLocation();
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('requests precise location when only approximate location is granted', async () => {
+  const permission = { granted: true, android: { accuracy: 'coarse' } };
+  Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
+  expect((await locationProvider.readLocation()).status).toBe('fixed');
+});
+
 test('times out after 15 s without a fix', async () => {
   Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => undefined));
   const result = locationProvider.readLocation();
@@ -62,7 +77,7 @@ test('does not count the time spent in the permission dialog', async () => {
   expect((await result).status).toBe('fixed');
 });
 
-describe('on Android with location services off', () => {
+describe('on Android with the network provider off', () => {
   let platform;
 
   beforeEach(() => {
@@ -73,12 +88,24 @@ describe('on Android with location services off', () => {
   afterEach(() => platform.restore());
 
   test('returns a fix when the user accepts the system dialog', async () => {
-    Location.enableNetworkProviderAsync.mockResolvedValue(undefined);
+    Location.enableNetworkProviderAsync.mockImplementation(async () => {
+      Location.hasServicesEnabledAsync.mockResolvedValue(true);
+    });
     expect((await locationProvider.readLocation()).status).toBe('fixed');
   });
 
   test('reports services_off when the user declines the system dialog', async () => {
     Location.enableNetworkProviderAsync.mockRejectedValue(new Error('Unsatisfied settings'));
     expect(await locationProvider.readLocation()).toEqual({ status: 'services_off' });
+  });
+
+  test('uses GPS without a second dialog when the user declines and GPS is on', async () => {
+    Location.enableNetworkProviderAsync.mockRejectedValue(new Error('Unsatisfied settings'));
+    Location.hasServicesEnabledAsync.mockResolvedValue(true);
+    await locationProvider.readLocation();
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
+      accuracy: 4,
+      mayShowUserSettingsDialog: false,
+    });
   });
 });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createFakeLocalFiles } from '../../../dev/fakes/createFakeFiles';
+import { createFakeLocalFiles } from '../../../dev/fakes/createFakeLocalFiles';
 import { createFileCache } from '../fileCache.service';
 
 const MEGABYTE = 1024 * 1024;

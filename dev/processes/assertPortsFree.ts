@@ -1,19 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
-import which from 'which';
-
-const INSTALL_HINTS = {
-  firebase: 'The Firebase CLI is not on PATH. Install it with: npm install -g firebase-tools@14',
-  java: 'Java is not on PATH. The Firestore emulator needs a JDK, version 17 or later.',
-};
-
-export function assertEmulatorToolsInstalled(): void {
-  for (const [command, hint] of Object.entries(INSTALL_HINTS)) {
-    if (!which.sync(command, { nothrow: true })) throw new Error(hint);
-  }
-}
-
 export async function assertPortsFree(ports: number[]): Promise<void> {
   for (const port of ports) {
     const server = createServer().listen(port, '127.0.0.1');

@@ -1,10 +1,6 @@
-import type { FilePicker, LocalFile, LocalFiles } from '@/ports/files';
+import type { LocalFile, LocalFiles } from '@/ports/files';
 
-interface FileContent {
-  name: string;
-  mimeType: string;
-  base64: string;
-}
+import { createFakeFile } from './createFakeFile';
 
 export interface FakeLocalFiles extends LocalFiles {
   storedFiles: Map<string, LocalFile>;
@@ -12,21 +8,6 @@ export interface FakeLocalFiles extends LocalFiles {
   downloadedFiles: { file: LocalFile; displayName: string }[];
   sharedTexts: string[];
   renderedHtml: string[];
-}
-
-export interface FakeFilePicker extends FilePicker {
-  /** The files that the next pick returns. With none, the pick is cancelled. */
-  setNextFiles: (files: FileContent[]) => void;
-}
-
-/** A fake file keeps its content in a data URI. */
-function createFakeFile({ name, mimeType, base64 }: FileContent): LocalFile {
-  return {
-    name,
-    mimeType,
-    sizeBytes: atob(base64).length,
-    uri: `data:${mimeType};base64,${base64}`,
-  };
 }
 
 export function createFakeLocalFiles(): FakeLocalFiles {
@@ -62,18 +43,4 @@ export function createFakeLocalFiles(): FakeLocalFiles {
     },
   };
   return files;
-}
-
-export function createFakeFilePicker(): FakeFilePicker {
-  let nextFiles: LocalFile[] = [];
-  const pickFiles = async (): Promise<LocalFile[]> => nextFiles.splice(0);
-  const pickPhoto = async (): Promise<LocalFile | null> => (await pickFiles())[0] ?? null;
-  return {
-    pickFiles,
-    pickPhoto,
-    takePhoto: pickPhoto,
-    setNextFiles(files) {
-      nextFiles = files.map(createFakeFile);
-    },
-  };
 }
