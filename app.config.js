@@ -1,9 +1,12 @@
 const path = require('node:path');
 
 const { ios: permissionReasons } = require('./assets/locales/en.json');
+const { version } = require('./package.json');
 
 const BRAND_COLOR = '#0A5FE0';
 const APP_ID = 'com.larkshift.app';
+/** Both stores refuse an upload that does not raise this number. */
+const BUILD_NUMBER = 2;
 
 /** Relative to the project root, because dev/phone uses this configuration from its own directory. */
 function createAssetResolver(projectRoot) {
@@ -16,7 +19,7 @@ module.exports = ({ projectRoot }) => {
     name: 'Larkshift',
     slug: 'larkshift',
     scheme: 'larkshift',
-    version: '1.0.0',
+    version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
@@ -24,11 +27,17 @@ module.exports = ({ projectRoot }) => {
     locales: { en: resolveAsset('locales/en.json'), es: resolveAsset('locales/es.json') },
     ios: {
       bundleIdentifier: APP_ID,
+      buildNumber: String(BUILD_NUMBER),
       config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleAllowMixedLocalizations: true },
+      infoPlist: {
+        CFBundleAllowMixedLocalizations: true,
+        // Without it, iOS terminates the app when the user picks "Save Image" in the share sheet.
+        NSPhotoLibraryAddUsageDescription: permissionReasons.NSPhotoLibraryAddUsageDescription,
+      },
     },
     android: {
       package: APP_ID,
+      versionCode: BUILD_NUMBER,
       // A restored backup would bring another phone's session and clock event queue.
       allowBackup: false,
       adaptiveIcon: {
@@ -38,10 +47,13 @@ module.exports = ({ projectRoot }) => {
       },
       // Without it, Android 12 and later may deliver a reminder up to an hour late.
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      // Declared by the project template or by libraries, for features that the app does not use.
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WAKE_LOCK',
       ],
     },
     plugins: [
