@@ -9,6 +9,8 @@ import { es } from 'date-fns/locale/es';
 
 import type { Language } from './language';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const LOCALES = { en: enGB, es };
 
 const DATE_PATTERNS = {
@@ -65,12 +67,13 @@ export function formatTimeOfDay(time: string, uses24HourClock: boolean): string 
   return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
-/** The unit symbols are the same in each supported language. */
+/** The unit symbols are the same in each supported language. No-break spaces join the parts. */
 export function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  if (hours === 0) return `${minutes} m`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} m`;
+  const hourParts = hours !== 0 ? [hours, 'h'] : [];
+  const minuteParts = minutes !== 0 || hours === 0 ? [minutes, 'm'] : [];
+  return [...hourParts, ...minuteParts].join(NO_BREAK_SPACE);
 }
 
 export function formatSignedDuration(totalMinutes: number): string {

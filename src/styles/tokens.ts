@@ -8,6 +8,9 @@ export const MIN_TARGET_SIZE = 44;
 export const ICON_TILE_SIZE = 38;
 export const CONTROL_HEIGHT = 50;
 
+/** The room above the keyboard for the submit button that follows the focused field. */
+export const SUBMIT_BUTTON_CLEARANCE = 110;
+
 export const MAX_FONT_SCALE = 2;
 
 export const CARD_SHADOW = '0 1px 2px rgba(16, 19, 26, 0.06)';

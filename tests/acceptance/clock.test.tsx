@@ -128,6 +128,17 @@ test('guides to Settings when the policy blocks and permission is denied', async
   expect(await workplace.findEvents()).toEqual([]);
 });
 
+test('announces a clock-in that the location check refused', async () => {
+  const workplace = await createClockWorkplace({ locationPolicy: 'block' });
+  const phone = await openClockTab(workplace);
+  phone.location.moveTo(workplace.center, 1000);
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await pressButton('Clock in');
+
+  await waitFor(() => expect(announce.mock.calls).toEqual([['You are not clocked in.']]));
+});
+
 test('reads no location for an activity that does not require it', async () => {
   const workplace = await createClockWorkplace({ locationPolicy: 'block' });
   await createTestActivity(workplace.company);

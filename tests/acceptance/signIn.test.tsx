@@ -61,12 +61,13 @@ test('refuses a deactivated employee', async () => {
   expect(await screen.findByText(/Your account is not active/)).toBeOnTheScreen();
 });
 
-test('says "You are offline" without a connection', async () => {
+test('says "You are offline" and what to do without a connection', async () => {
   const phone = createTestPhone();
   phone.connectivity.setOnline(false);
   await renderApp({ phone });
   await submitSignIn({ companyCode: company.code, email: employee.email });
   expect(await screen.findByText('You are offline')).toBeOnTheScreen();
+  expect(screen.getByText('Connect to Wi-Fi or mobile data, then try again.')).toBeOnTheScreen();
 });
 
 test('stays signed in after a restart', async () => {
@@ -96,6 +97,19 @@ test('sends a password reset mail', async () => {
   await pressButton('Send reset link');
   await screen.findByText('Check your e-mail');
   expect(await listResetMailRecipients()).toContain(employee.email);
+});
+
+test('returns to sign-in from a password reset that a link opened', async () => {
+  await renderApp({ path: '/forgot-password' });
+  await pressButton('Back to sign in');
+  expect(await screen.findByLabelText('Company code')).toBeOnTheScreen();
+});
+
+test('reveals the password on request', async () => {
+  await renderApp();
+  expect(await screen.findByLabelText('Password')).toHaveProp('secureTextEntry', true);
+  await pressButton('Show password');
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 });
 
 test('gives an unknown address the same answer to a password reset', async () => {

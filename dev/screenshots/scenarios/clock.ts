@@ -1,20 +1,20 @@
 import { getLocalDate, toInstant } from '@larkshift/domain/time/wallClock';
 import type { Page } from 'playwright-core';
 
-import { type PreviewSettings, previewSettingsSchema } from '../../preview/previewSettings';
+import { previewSettingsSchema } from '../../preview/previewSettings';
 import { SEED_TIMEZONE } from '../../seed/companyProfile';
-import type { Scenario } from '../scenario';
+import { updateSettings } from '../previewBrowser';
+import type { Scenario, ScenarioStep, Translate } from '../scenario';
+import { pressButton } from '../scenarioSteps';
 
-type Translate = (key: string) => string;
 type TimedTap = [time: string, action: string];
 
-function getOffsetToTime(time: string): number {
-  const date = getLocalDate(Date.now(), SEED_TIMEZONE);
-  return toInstant({ date, time }, SEED_TIMEZONE) - Date.now();
-}
+/** Keeps a displayed time in its minute when the app applies a small negative server offset. */
+const MINUTE_MARGIN_MS = 5000;
 
-async function updateSettings(page: Page, settings: Partial<PreviewSettings>): Promise<void> {
-  await page.evaluate(`updatePreviewSettings(${JSON.stringify(settings)})`);
+function getInstantToday(time: string): number {
+  const date = getLocalDate(Date.now(), SEED_TIMEZONE);
+  return toInstant({ date, time }, SEED_TIMEZONE) + MINUTE_MARGIN_MS;
 }
 
 /** On a slow connection the tab offers its buttons before the centers and the shift arrive. */
@@ -23,24 +23,28 @@ async function waitForSchedule(page: Page, translate: Translate): Promise<void> 
   await page.getByText(translate('clock.progress.notLoaded')).waitFor({ state: 'hidden' });
 }
 
-function pressButton(key: string): NonNullable<Scenario['prepare']> {
-  return async (page: Page, translate: Translate): Promise<void> => {
+function buildClockPressStep(key: string): ScenarioStep {
+  return async (page, translate) => {
     await waitForSchedule(page, translate);
-    await page.getByRole('button', { name: translate(key) }).click();
+    await pressButton(page, translate(key));
   };
 }
 
-/** Taps offline, so that the seed stays unchanged, and then sets the phone's clock to `endTime`. */
-function recordOffline(taps: TimedTap[], endTime: string) {
-  return async (page: Page, translate: Translate): Promise<void> => {
+/**
+ * Taps offline, so that the seed stays unchanged, and then sets the phone's clock to `endTime`.
+ * The clock is stopped, or the latency of each tap would change the worked time.
+ */
+function buildOfflineDayStep(taps: TimedTap[], endTime: string): ScenarioStep {
+  return async (page, translate) => {
     await waitForSchedule(page, translate);
+    await updateSettings(page, { isOnline: false });
     for (const [time, action] of taps) {
-      await updateSettings(page, { isOnline: false, clockOffsetMs: getOffsetToTime(time) });
-      await pressButton(`clock.actions.${action}`)(page, translate);
+      await page.clock.setFixedTime(getInstantToday(time));
       const button = page.getByRole('button', { name: translate(`clock.actions.${action}`) });
+      await button.click();
       await button.waitFor({ state: 'hidden' });
     }
-    await updateSettings(page, { clockOffsetMs: getOffsetToTime(endTime) });
+    await page.clock.setFixedTime(getInstantToday(endTime));
     await page.waitForTimeout(1000);
   };
 }
@@ -59,7 +63,7 @@ async function provokeServerRefusal(page: Page, translate: Translate): Promise<v
         ?.replace(/"lat":[\d.]+/, '"lat":39.46'),
     }),
   );
-  await pressButton('clock.actions.in')(page, translate);
+  await buildClockPressStep('clock.actions.in')(page, translate);
   await page.getByText(translate('clock.refusalTitle')).waitFor();
 }
 
@@ -77,24 +81,24 @@ export const scenarios: Scenario[] = [
   {
     ...CLOCK_TAB,
     name: 'clock-off',
-    settings: { clockOffsetMs: getOffsetToTime('08:56') },
+    settings: { clockOffsetMs: getInstantToday('08:56') - Date.now() },
     hasQueryStates: true,
   },
-  { ...CLOCK_TAB, name: 'clock-working', prepare: recordOffline(DAY, '14:40') },
-  { ...CLOCK_TAB, name: 'clock-on-break', prepare: recordOffline(MORNING, '12:10') },
-  { ...CLOCK_TAB, name: 'clock-overtime', prepare: recordOffline(DAY, '17:49') },
+  { ...CLOCK_TAB, name: 'clock-working', prepare: buildOfflineDayStep(DAY, '14:40') },
+  { ...CLOCK_TAB, name: 'clock-on-break', prepare: buildOfflineDayStep(MORNING, '12:10') },
+  { ...CLOCK_TAB, name: 'clock-overtime', prepare: buildOfflineDayStep(DAY, '17:49') },
   {
     ...CLOCK_TAB,
     name: 'clock-finished',
-    prepare: recordOffline([...DAY, ['17:28', 'out']], '17:30'),
+    prepare: buildOfflineDayStep([...DAY, ['17:28', 'out']], '17:30'),
   },
-  { ...CLOCK_TAB, name: 'clock-center-picker', prepare: pressButton('clock.center') },
-  { ...CLOCK_TAB, name: 'clock-activity-picker', prepare: pressButton('clock.activity') },
+  { ...CLOCK_TAB, name: 'clock-center-picker', prepare: buildClockPressStep('clock.center') },
+  { ...CLOCK_TAB, name: 'clock-activity-picker', prepare: buildClockPressStep('clock.activity') },
   ...LOCATIONS.map((location) => ({
     ...CLOCK_TAB,
     name: `clock-location-${location.replace('_', '-')}`,
     settings: { location },
-    prepare: pressButton('clock.actions.in'),
+    prepare: buildClockPressStep('clock.actions.in'),
   })),
   { name: 'clock-no-shift', login: 'newCompanyHr', path: '/' },
   { name: 'clock-missing-clock-out', login: 'nightWorker', path: '/', prepare: scrollToCorrection },

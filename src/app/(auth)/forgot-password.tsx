@@ -1,60 +1,28 @@
-import { passwordResetSchema } from '@larkshift/domain/auth/credentials';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { z } from 'zod';
 
-import { EMAIL_INPUT_PROPS } from '@/components/screens/auth/SignInForm';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { FormTextField } from '@/components/ui/FormTextField';
+import { PasswordResetForm } from '@/components/screens/auth/PasswordResetForm';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Text } from '@/components/ui/Text';
-import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
-import { usePasswordReset } from '@/hooks/session/usePasswordReset';
+import { contentStyles } from '@/components/ui/ScrollContent';
+import { SUBMIT_BUTTON_CLEARANCE } from '@/styles/tokens';
+
+const paramsSchema = z.object({ email: z.string().catch('') });
 
 export default function ForgotPasswordScreen(): ReactNode {
   const { t } = useTranslation();
-  const { email = '' } = useLocalSearchParams<{ email?: string }>();
-  const { control, handleSubmit } = useSchemaForm(passwordResetSchema, { email });
-  const passwordReset = usePasswordReset();
-  const submitForm = handleSubmit((values) => passwordReset.mutate(values.email));
-
+  const { email } = paramsSchema.parse(useLocalSearchParams());
   return (
     <Screen title={t('auth.reset.title')} showsOfflineNotice={false}>
-      <ScrollContent>
-        {passwordReset.isSuccess ? (
-          <EmptyState
-            icon="mail-open-outline"
-            tone="success"
-            title={t('auth.reset.sentTitle')}
-            message={t('auth.reset.sentMessage', { email: passwordReset.variables })}
-            action={{
-              label: t('auth.reset.backToSignIn'),
-              onPress: () => router.dismissTo('/sign-in'),
-            }}
-          />
-        ) : (
-          <>
-            <Text color="muted">{t('auth.reset.explanation')}</Text>
-            <FormTextField
-              control={control}
-              name="email"
-              label={t('auth.email')}
-              {...EMAIL_INPUT_PROPS}
-              returnKeyType="send"
-              onSubmitEditing={submitForm}
-            />
-            <ErrorBanner error={passwordReset.error} />
-            <Button
-              label={t('auth.reset.send')}
-              onPress={submitForm}
-              isLoading={passwordReset.isPending}
-            />
-          </>
-        )}
-      </ScrollContent>
+      <KeyboardAwareScrollView
+        bottomOffset={SUBMIT_BUTTON_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyles.stack}
+      >
+        <PasswordResetForm initialEmail={email} />
+      </KeyboardAwareScrollView>
     </Screen>
   );
 }

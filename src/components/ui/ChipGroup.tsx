@@ -1,65 +1,79 @@
-import { type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import {
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { createStyles } from '@/styles/theme';
 import { MIN_TARGET_SIZE, radius, spacing } from '@/styles/tokens';
 
-import type { Option } from './OptionSheet';
+import { OVERFLOW_HINT_WIDTH, OverflowHint } from './OverflowHint';
+import { type RadioGroupProps, RadioOptions } from './RadioOptions';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
-interface ChipGroupProps<Value> {
-  options: Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
+const GUTTER = spacing.lg;
 
 /** A single choice that scrolls sideways, across the screen's gutters. */
-export function ChipGroup<Value>({ options, value, onChange }: ChipGroupProps<Value>): ReactNode {
+export function ChipGroup<Value>(props: RadioGroupProps<Value>): ReactNode {
   const styles = useStyles();
   const screenWidth = useWindowDimensions().width;
   const scrollViewRef = useRef<ScrollView>(null);
+  const scrollOffset = useRef(0);
+  const [overflowsLeft, setOverflowsLeft] = useState(false);
+  const [overflowsRight, setOverflowsRight] = useState(false);
+
+  const updateOverflow = (contentWidth: number): void => {
+    setOverflowsLeft(scrollOffset.current > GUTTER);
+    setOverflowsRight(contentWidth - scrollOffset.current - screenWidth > GUTTER);
+  };
+  const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    scrollOffset.current = nativeEvent.contentOffset.x;
+    updateOverflow(nativeEvent.contentSize.width);
+  };
   // A chip that is selected from the start, as by a link, may lie beyond the screen's edge.
   const revealChip = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    const x = layout.x + layout.width + spacing.xxxl - screenWidth;
+    const x = layout.x + layout.width + OVERFLOW_HINT_WIDTH - screenWidth;
     if (x > 0) scrollViewRef.current?.scrollTo({ x, animated: false });
   };
+
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            onLayout={isSelected ? revealChip : undefined}
-            style={styles.target}
-          >
+    <View style={styles.container}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        role="radiogroup"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={handleScroll}
+        onContentSizeChange={updateOverflow}
+        contentContainerStyle={styles.chips}
+      >
+        <RadioOptions
+          {...props}
+          optionStyle={styles.target}
+          onSelectedOptionLayout={revealChip}
+          renderLabel={(label, isSelected) => (
             <View style={[styles.chip, isSelected && styles.selected]}>
-              <Text color={isSelected ? 'onFill' : 'text'}>{option.label}</Text>
+              <Text color={isSelected ? 'onFill' : 'text'}>{label}</Text>
             </View>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+          )}
+        />
+      </ScrollView>
+      {overflowsLeft && <OverflowHint edge="left" />}
+      {overflowsRight && <OverflowHint edge="right" />}
+    </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  container: { marginHorizontal: -GUTTER, marginVertical: -spacing.xs },
+  chips: { gap: spacing.sm, paddingHorizontal: GUTTER },
+  target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingVertical: spacing.xs },
   chip: {
     paddingHorizontal: 14,
     paddingVertical: 5,

@@ -1,7 +1,9 @@
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { QueryResult } from '@/hooks/queries/queryResult';
 
+import { CancelFormButton } from './CancelFormButton';
 import { QueryView } from './QueryView';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
@@ -17,6 +19,7 @@ export function FormLoader<Data>({ title, result, children }: FormLoaderProps<Da
   if (result.data !== undefined) return children(result.data);
   return (
     <Screen title={title}>
+      <Stack.Screen options={{ headerLeft: () => <CancelFormButton /> }} />
       <ScrollContent>
         <QueryView result={result}>{children}</QueryView>
       </ScrollContent>

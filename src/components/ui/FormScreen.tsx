@@ -1,20 +1,20 @@
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { showSuccess } from '@/hooks/feedback/outcomeFeedback';
+import { closeForm } from '@/hooks/forms/closeForm';
 import { useSheetCloseDelay } from '@/hooks/useSheetCloseDelay';
 import { spacing } from '@/styles/tokens';
 
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
+import { CancelFormButton } from './CancelFormButton';
 import { DiscardGuard } from './DiscardGuard';
 import { PinnedFooter } from './PinnedFooter';
 import { contentStyles } from './ScrollContent';
-import { TextButton } from './TextButton';
 
 interface FormScreenProps {
   title: string;
@@ -35,11 +35,6 @@ interface FormScreenProps {
   children: ReactNode;
 }
 
-function closeForm(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
 /** The frame of every route under (modals). */
 export function FormScreen({
   title,
@@ -54,7 +49,6 @@ export function FormScreen({
   isList = false,
   children,
 }: FormScreenProps): ReactNode {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const runAfterSheetCloses = useSheetCloseDelay();
@@ -73,12 +67,7 @@ export function FormScreen({
 
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
-      <Stack.Screen
-        options={{
-          title,
-          headerLeft: () => <TextButton label={t('common.cancel')} onPress={closeForm} />,
-        }}
-      />
+      <Stack.Screen options={{ title, headerLeft: () => <CancelFormButton /> }} />
       {isList ? (
         <View style={[styles.screen, styles.content]}>{children}</View>
       ) : (

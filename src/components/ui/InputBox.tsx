@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { createStyles, useColors } from '@/styles/theme';
 import { CONTROL_HEIGHT, MAX_FONT_SCALE, radius, spacing, typography } from '@/styles/tokens';
+import { useIsLargeText } from '@/styles/useIsLargeText';
 
 import { Icon, type IconName } from './Icon';
 
@@ -27,9 +28,17 @@ export function InputBox({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
-      {icon && <Icon name={icon} />}
+    <View
+      style={[
+        styles.box,
+        Boolean(trailing) && styles.withTrailing,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+      ]}
+    >
+      {icon && !isLargeText && <Icon name={icon} />}
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.muted}
@@ -52,13 +61,13 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingHorizontal: spacing.lg,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
+  withTrailing: { paddingRight: spacing.xs },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
   input: {

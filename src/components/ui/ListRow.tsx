@@ -4,11 +4,12 @@ import { Pressable, type PressableProps, View } from 'react-native';
 import type { ColorName } from '@/styles/colors';
 import { createStyles } from '@/styles/theme';
 import { spacing } from '@/styles/tokens';
+import { useIsLargeText } from '@/styles/useIsLargeText';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
+export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
@@ -39,26 +40,31 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const valueText = value !== undefined && (
+    <Text color="muted" tabular style={!isLargeText && styles.trailingValue}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <Text variant="title" color={titleColor}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="detail" color="muted">
-            {subtitle}
+      <View style={[styles.body, isLargeText && styles.wrappingBody]}>
+        <View style={[styles.texts, isLargeText && styles.wideTexts]}>
+          <Text variant="title" color={titleColor}>
+            {title}
           </Text>
-        )}
-        {children}
+          {Boolean(subtitle) && (
+            <Text variant="detail" color="muted">
+              {subtitle}
+            </Text>
+          )}
+          {isLargeText && valueText}
+          {children}
+        </View>
+        {!isLargeText && valueText}
+        {trailing}
       </View>
-      {value !== undefined && (
-        <Text color="muted" align="right" tabular style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {trailing}
       {showsChevron && <Icon name="chevron-forward" size={18} />}
     </>
   );
@@ -87,6 +93,16 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: 10,
   },
   pressed: { backgroundColor: colors.mutedSoft },
-  texts: { flex: 1, gap: 1 },
-  value: { maxWidth: '50%' },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 1 },
+  trailingValue: { maxWidth: '60%', textAlign: 'right' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  wrappingBody: { flexWrap: 'wrap' },
+  // The basis leaves room for a switch or a checkmark, and wraps a badge below the texts.
+  wideTexts: { flexBasis: '70%' },
 }));

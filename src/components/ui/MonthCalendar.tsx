@@ -30,7 +30,14 @@ function WeekdayHeader(): ReactNode {
   return (
     <View aria-hidden style={styles.weekdays}>
       {listDates(getWeekRange(useToday(), firstWeekday)).map((date) => (
-        <Text key={date} variant="detail" color="muted" align="center" style={styles.weekday}>
+        <Text
+          key={date}
+          variant="detail"
+          color="muted"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          style={styles.weekday}
+        >
           {formatDate(date, 'weekdayInitial').toUpperCase()}
         </Text>
       ))}

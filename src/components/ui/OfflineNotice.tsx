@@ -16,7 +16,7 @@ export function OfflineNotice(): ReactNode {
   return (
     <View aria-live="polite" style={styles.notice}>
       <Icon name="cloud-offline-outline" size={16} color="warning" />
-      <Text variant="detail" color="warning" style={styles.message}>
+      <Text variant="detail" color="warning" maxFontSizeMultiplier={1.4} style={styles.message}>
         {t('common.offline.savedCopy')}
       </Text>
     </View>

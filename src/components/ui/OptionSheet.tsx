@@ -2,9 +2,8 @@ import { normalizeSearchText } from '@larkshift/domain/search/normalizeSearchTex
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChoiceRow } from './ChoiceRow';
 import { NoResults } from './EmptyState';
-import { Icon } from './Icon';
-import { ListRow } from './ListRow';
 import { SearchField } from './SearchField';
 import { Section } from './Section';
 import { Sheet } from './Sheet';
@@ -48,15 +47,13 @@ export function OptionSheet<Value>({
       {matches.length === 0 && <NoResults />}
       <Section>
         {matches.map((option) => (
-          <ListRow
+          <ChoiceRow
             key={String(option.value)}
             role="radio"
-            aria-checked={option.value === value}
+            isSelected={option.value === value}
             title={option.label}
             subtitle={option.description}
             accessibilityLabel={option.label}
-            showsChevron={false}
-            trailing={option.value === value && <Icon name="checkmark" color="primary" size={22} />}
             onPress={() => {
               onClose();
               onSelect(option.value);

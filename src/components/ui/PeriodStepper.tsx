@@ -28,7 +28,13 @@ export function PeriodStepper({
   return (
     <View style={styles.row}>
       <IconButton icon="chevron-back" label={previousLabel} onPress={() => onStep(-1)} />
-      <Text variant="button" align="center" role="heading" style={styles.title}>
+      <Text
+        variant="button"
+        align="center"
+        role="heading"
+        maxFontSizeMultiplier={1.5}
+        style={styles.title}
+      >
         {title}
       </Text>
       <IconButton

@@ -5,6 +5,8 @@ import type { ColorName } from '@/styles/colors';
 import { createStyles, useColors } from '@/styles/theme';
 import { radius } from '@/styles/tokens';
 
+export const PROGRESS_BAR_HEIGHT = 10;
+
 interface ProgressBarProps {
   segments: { value: number; color: ColorName }[];
   /** The value of a full bar. Segments that exceed it are scaled to fit. */
@@ -29,7 +31,7 @@ export function ProgressBar({ segments, total }: ProgressBarProps): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   track: {
-    height: 10,
+    height: PROGRESS_BAR_HEIGHT,
     flexDirection: 'row',
     gap: 2,
     overflow: 'hidden',

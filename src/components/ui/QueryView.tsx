@@ -5,6 +5,7 @@ import type { QueryResult } from '@/hooks/queries/queryResult';
 
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
+import { OfflineState } from './OfflineState';
 import { Skeleton } from './Skeleton';
 
 interface QueryViewProps<Data> {
@@ -36,12 +37,7 @@ export function QueryView<Data>({
   if (status === 'offline') {
     return (
       <Card>
-        <EmptyState
-          icon="cloud-offline-outline"
-          tone="warning"
-          title={t('common.offline.title')}
-          message={t('common.offline.notSaved')}
-        />
+        <OfflineState />
       </Card>
     );
   }

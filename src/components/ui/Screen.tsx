@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/styles/tokens';
 
-import { OfflineNotice } from './OfflineNotice';
+import { OfflineNoticeScope } from './OfflineNoticeScope';
 import { PinnedFooter } from './PinnedFooter';
 
 interface ScreenProps {
@@ -31,8 +31,9 @@ export function Screen({
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <Stack.Screen options={{ title, headerRight: action ? () => action : undefined }} />
-      <View style={styles.body}>{children}</View>
-      {showsOfflineNotice && <OfflineNotice />}
+      <OfflineNoticeScope showsNotice={showsOfflineNotice}>
+        <View style={styles.body}>{children}</View>
+      </OfflineNoticeScope>
       {footer && <PinnedFooter>{footer}</PinnedFooter>}
     </View>
   );

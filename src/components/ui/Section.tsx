@@ -4,6 +4,7 @@ import { Divider } from 'react-native-paper';
 
 import { createStyles } from '@/styles/theme';
 import { CARD_SHADOW, radius, spacing } from '@/styles/tokens';
+import { useIsLargeText } from '@/styles/useIsLargeText';
 
 import { Text } from './Text';
 import { TextButton } from './TextButton';
@@ -16,8 +17,9 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isLargeText && styles.wrappingHeader]}>
       <Text variant="detailStrong" color="muted" role="heading" style={styles.title}>
         {title}
       </Text>
@@ -27,7 +29,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
         </Text>
       )}
       {action && (
-        <View style={styles.action}>
+        <View style={[styles.action, !isLargeText && styles.inlineAction]}>
           <TextButton variant="detailStrong" {...action} />
         </View>
       )}
@@ -71,14 +73,16 @@ const useStyles = createStyles((colors) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  title: { flex: 1 },
+  wrappingHeader: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1 },
+  action: { marginHorizontal: -spacing.xs },
   // The 44 pt target overlaps the header's padding, so an action does not change its height.
-  action: { marginVertical: -13, marginRight: -spacing.xs },
+  inlineAction: { marginVertical: -13 },
   rows: {
     overflow: 'hidden',
     borderRadius: radius.card,

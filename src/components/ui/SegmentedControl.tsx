@@ -3,51 +3,40 @@ import { View } from 'react-native';
 
 import { createStyles } from '@/styles/theme';
 import { CARD_SHADOW, MIN_TARGET_SIZE, radius, spacing } from '@/styles/tokens';
+import { useIsLargeText } from '@/styles/useIsLargeText';
 
-import type { Option } from './OptionSheet';
+import { type RadioGroupProps, RadioOptions } from './RadioOptions';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
-interface SegmentedControlProps<Value> {
-  options: Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
-export function SegmentedControl<Value>({
-  options,
-  value,
-  onChange,
-}: SegmentedControlProps<Value>): ReactNode {
+export function SegmentedControl<Value>(props: RadioGroupProps<Value>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="bodyStrong" color={isSelected ? 'text' : 'muted'} align="center">
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      <RadioOptions
+        {...props}
+        optionStyle={[styles.target, !isLargeText && styles.equalWidth]}
+        renderLabel={(label, isSelected) => (
+          <View style={[styles.segment, isSelected && styles.selected]}>
+            <Text variant="bodyStrong" color={isSelected ? 'text' : 'muted'} align="center">
+              {label}
+            </Text>
+          </View>
+        )}
+      />
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.mutedSoft },
-  target: { flex: 1, minHeight: MIN_TARGET_SIZE, padding: 3 },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+    backgroundColor: colors.mutedSoft,
+  },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TARGET_SIZE, padding: 3 },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -12,27 +12,27 @@ import { SheetModal } from './SheetModal';
 import { Text } from './Text';
 
 interface SheetProps {
-  title?: string;
+  title: string;
   onClose: () => void;
   /** Uses the screen background, for content made of Sections and text fields. */
   isGrouped?: boolean;
   /** Keeps the height constant while a search changes the content. */
   isTall?: boolean;
-  /** Buttons that stay visible while the content scrolls. One of them must close the sheet. */
+  /** Buttons that stay visible while the content scrolls. */
   footer?: ReactNode;
+  /** Defaults to true for a tall sheet or one without a footer. Set it if no footer button cancels. */
+  hasCloseButton?: boolean;
   children: ReactNode;
 }
 
-/**
- * A bottom sheet that is open for as long as it is rendered. It has a Close button beside the
- * title when it is tall or has no footer.
- */
+/** A bottom sheet that is open for as long as it is rendered. */
 export function Sheet({
   title,
   onClose,
   isGrouped,
   isTall,
   footer,
+  hasCloseButton = isTall || !footer,
   children,
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
@@ -41,8 +41,7 @@ export function Sheet({
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isScrollable = viewportHeight > 0 && contentHeight > viewportHeight + 1;
-  const hasCloseButton = isTall || !footer;
-  const heading = title !== undefined && (
+  const heading = (
     <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
       {title}
     </Text>

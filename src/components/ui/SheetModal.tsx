@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLockStatus } from '@/hooks/lock/useLockStatus';
 import { createStyles } from '@/styles/theme';
@@ -13,6 +14,7 @@ interface SheetModalProps {
 /** The window and the backdrop of a Sheet. It hides its content while the app is locked. */
 export function SheetModal({ onClose, children }: SheetModalProps): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   // A Modal has its own window, which BiometricGate cannot hide.
   const lockStatus = useLockStatus();
   const isLocked = lockStatus === 'locked';
@@ -21,6 +23,8 @@ export function SheetModal({ onClose, children }: SheetModalProps): ReactNode {
   // On iOS, hiding a Modal that presents a picker dismisses only the picker, and the Modal goes on
   // blocking touches. It stays presented there, empty and beneath LockOverlay.
   const isVisible = Platform.OS === 'ios' ? hasBeenPresented : !isLocked;
+  // With the keyboard open, a tap outside means to hide it; closing would lose the typed text.
+  const handleBackdropPress = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
   return (
     <Modal
       visible={isVisible}
@@ -33,10 +37,17 @@ export function SheetModal({ onClose, children }: SheetModalProps): ReactNode {
       {!isLocked && (
         <KeyboardAvoidingView
           behavior="padding"
+          // The keyboard covers the home bar, so it may overlap the padding that clears it.
+          keyboardVerticalOffset={-insets.bottom}
           style={[styles.backdrop, lockStatus === 'concealed' && styles.hidden]}
         >
           {/* Screen readers skip the backdrop, since every sheet has a button that closes it. */}
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={handleBackdropPress}
+            style={StyleSheet.absoluteFill}
+          />
           {children}
         </KeyboardAvoidingView>
       )}

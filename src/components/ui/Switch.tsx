@@ -6,7 +6,7 @@ import { MIN_TARGET_SIZE, radius } from '@/styles/tokens';
 
 import { Touchable } from './Touchable';
 
-interface SwitchProps {
+export interface SwitchProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;

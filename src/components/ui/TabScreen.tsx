@@ -6,7 +6,7 @@ import { spacing } from '@/styles/tokens';
 
 import { HeaderGradient } from './HeaderGradient';
 import { HasBlueHeaderContext } from './HeaderOverlap';
-import { OfflineNotice } from './OfflineNotice';
+import { OfflineNoticeScope } from './OfflineNoticeScope';
 import { Text } from './Text';
 
 interface TabScreenProps {
@@ -50,10 +50,11 @@ export function TabScreen({
         </View>
         {actions}
       </HeaderGradient>
-      <View style={styles.body}>
-        <HasBlueHeaderContext value>{children}</HasBlueHeaderContext>
-      </View>
-      {showsOfflineNotice && <OfflineNotice />}
+      <OfflineNoticeScope showsNotice={showsOfflineNotice}>
+        <View style={styles.body}>
+          <HasBlueHeaderContext value>{children}</HasBlueHeaderContext>
+        </View>
+      </OfflineNoticeScope>
     </View>
   );
 }

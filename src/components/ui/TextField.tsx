@@ -10,22 +10,15 @@ import { Text } from './Text';
 export interface TextFieldProps extends Omit<InputBoxProps, 'isInvalid'> {
   hint?: string;
   error?: string;
-  /** @deprecated Use FormPasswordField. */
-  isPassword?: boolean;
 }
 
-export function TextField({ hint, error, isPassword, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({ hint, error, ...inputProps }: TextFieldProps): ReactNode {
   return (
     <View>
       <Text variant="detailStrong" color="muted" aria-hidden style={styles.label}>
         {inputProps.label}
       </Text>
-      <InputBox
-        secureTextEntry={isPassword}
-        accessibilityHint={error ?? hint}
-        isInvalid={Boolean(error)}
-        {...inputProps}
-      />
+      <InputBox accessibilityHint={error ?? hint} isInvalid={Boolean(error)} {...inputProps} />
       <View style={styles.messages}>
         <FieldError message={error} />
         {hint !== undefined && !error && (

@@ -6,15 +6,16 @@ import {
 } from '../formatters';
 
 test.each([
-  [20, '20 m'],
-  [480, '8 h'],
-  [1895, '31 h 35 m'],
-])('formats %i minutes as %s', (minutes, expectedText) => {
+  [0, '0\u00a0m'],
+  [20, '20\u00a0m'],
+  [480, '8\u00a0h'],
+  [1895, '31\u00a0h\u00a035\u00a0m'],
+])('formats %i minutes as %s, with no-break spaces', (minutes, expectedText) => {
   expect(formatDuration(minutes)).toBe(expectedText);
 });
 
 test('formats a deficit with a minus sign', () => {
-  expect(formatSignedDuration(-75)).toBe('−1 h 15 m');
+  expect(formatSignedDuration(-75)).toBe('−1\u00a0h\u00a015\u00a0m');
 });
 
 test.each([

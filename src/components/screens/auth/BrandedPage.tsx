@@ -8,10 +8,8 @@ import { HeaderGradient } from '@/components/ui/HeaderGradient';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { createStyles } from '@/styles/theme';
-import { radius, spacing } from '@/styles/tokens';
-
-/** Keeps the submit button, which follows the last field, above the keyboard. */
-const KEYBOARD_OFFSET = 110;
+import { radius, spacing, SUBMIT_BUTTON_CLEARANCE } from '@/styles/tokens';
+import { useIsShortScreen } from '@/styles/useIsShortScreen';
 
 interface BrandedPageProps {
   subtitle: string;
@@ -23,19 +21,31 @@ export function BrandedPage({ subtitle, footnote, children }: BrandedPageProps):
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_OFFSET}
+      bottomOffset={SUBMIT_BUTTON_CLEARANCE}
       bounces={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.page}
     >
-      <HeaderGradient style={[styles.header, { paddingTop: insets.top + spacing.xl }]}>
-        <Logo />
-        <Text variant="header" color="onHeader" role="heading" style={styles.name}>
+      <HeaderGradient
+        style={[
+          styles.header,
+          { paddingTop: insets.top + (isShortScreen ? spacing.sm : spacing.xl) },
+        ]}
+      >
+        <Logo size={isShortScreen ? 48 : 76} />
+        <Text
+          variant="header"
+          color="onHeader"
+          role="heading"
+          maxFontSizeMultiplier={1.3}
+          style={styles.name}
+        >
           {t('common.appName')}
         </Text>
-        <Text color="onHeader" align="center">
+        <Text color="onHeader" align="center" maxFontSizeMultiplier={1.3}>
           {subtitle}
         </Text>
       </HeaderGradient>

@@ -14,13 +14,7 @@ import { useSessionStore } from '@/hooks/session/useSession';
 import { useSignIn } from '@/hooks/session/useSignIn';
 import { spacing } from '@/styles/tokens';
 
-export const EMAIL_INPUT_PROPS = {
-  icon: 'mail-outline',
-  inputMode: 'email',
-  autoCapitalize: 'none',
-  autoComplete: 'username',
-  autoCorrect: false,
-} as const;
+import { EMAIL_INPUT_PROPS } from './emailInputProps';
 
 export function SignInForm(): ReactNode {
   const { t } = useTranslation();

@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { useTapRecorder } from '@/hooks/clock/useTapRecorder';
 import type { ClockDay } from '@/hooks/clock/useClockDay';
 import type { ClockSelection } from '@/hooks/clock/useClockSelection';
+import { useTapRecorder } from '@/hooks/clock/useTapRecorder';
 import { useSheetCloseDelay } from '@/hooks/useSheetCloseDelay';
 import { spacing } from '@/styles/tokens';
 
 import { CenterSheet } from './CenterSheet';
-import { RoundActionButton } from './RoundActionButton';
 import { LocationRefusalSheet } from './LocationRefusalSheet';
+import { RoundActionButton } from './RoundActionButton';
 
 /** The user may be in the middle of a session, and must be able to end it. */
 const UNKNOWN_STATUS_TYPES: ClockEventType[] = ['in', 'out'];
@@ -54,7 +54,12 @@ export function ClockControls({ day, selection }: ClockControlsProps): ReactNode
         ))}
       </View>
       {recorder.hasSaveFailed && (
-        <Banner tone="danger" icon="alert-circle-outline" message={t('clock.saveFailed')} />
+        <Banner
+          isCompact
+          tone="danger"
+          icon="alert-circle-outline"
+          message={t('clock.saveFailed')}
+        />
       )}
       {isChoosingCenter && (
         <CenterSheet
@@ -80,6 +85,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    paddingTop: spacing.xs,
   },
 });

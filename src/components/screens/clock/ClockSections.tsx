@@ -1,12 +1,12 @@
 import { isLocationRequired } from '@larkshift/domain/clock/evaluateGeofence';
 import type { ReactNode } from 'react';
 
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useClockDay } from '@/hooks/clock/useClockDay';
 import { useClockSelection } from '@/hooks/clock/useClockSelection';
 
 import { ClockControls } from './ClockControls';
 import { ClockProblems } from './ClockProblems';
+import { ClockSkeleton } from './ClockSkeleton';
 import { DayEntries } from './DayEntries';
 import { SelectionCards } from './SelectionCards';
 import { SyncNotices } from './SyncNotices';
@@ -16,7 +16,7 @@ import { TimerCard } from './TimerCard';
 export function ClockSections(): ReactNode {
   const day = useClockDay();
   const selection = useClockSelection(day);
-  if (day.isLoading) return <Skeleton cardHeight={118} rowCount={2} />;
+  if (day.isLoading) return <ClockSkeleton />;
   return (
     <>
       <TimerCard day={day} />

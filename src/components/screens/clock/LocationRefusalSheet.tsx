@@ -2,12 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/IconTile';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import type { TapRecorder, LocationRefusal } from '@/hooks/clock/useTapRecorder';
 import type { ClockSelection } from '@/hooks/clock/useClockSelection';
 import { useLocationSettings } from '@/hooks/clock/useLocationSettings';
+import type { LocationRefusal, TapRecorder } from '@/hooks/clock/useTapRecorder';
 import { useSheetCloseDelay } from '@/hooks/useSheetCloseDelay';
 
 import { CenterSheet } from './CenterSheet';
@@ -18,26 +17,15 @@ const SETTINGS_CAUSES: LocationRefusal['cause'][] = ['denied', 'approximate', 's
 function RefusalExplanation({ refusal }: { refusal: LocationRefusal }): ReactNode {
   const { t } = useTranslation();
   if (refusal.cause !== 'outside') {
-    return (
-      <>
-        <IconTile icon="location-outline" tone="warning" />
-        <Text variant="heading" role="heading">
-          {t(`clock.location.failures.${refusal.cause}.title`)}
-        </Text>
-        <Text color="muted">{t(`clock.location.failures.${refusal.cause}.message`)}</Text>
-      </>
-    );
+    return <Text color="muted">{t(`clock.location.failures.${refusal.cause}.message`)}</Text>;
   }
   const { distanceM, center } = refusal;
   return (
     <>
-      <GeofenceDiagram radiusM={center.radiusM} distanceM={distanceM} />
-      <Text variant="heading" role="heading">
-        {t('clock.location.outside', { distanceM })}
-      </Text>
       <Text color="muted">
         {t('clock.location.outsideMessage', { radiusM: center.radiusM, centerName: center.name })}
       </Text>
+      <GeofenceDiagram radiusM={center.radiusM} distanceM={distanceM} />
     </>
   );
 }
@@ -59,11 +47,11 @@ export function LocationRefusalSheet({
   const retryClockIn = (): void => recorder.recordTap('in');
   const openSettings = useLocationSettings(retryClockIn);
   const needsSettings = SETTINGS_CAUSES.includes(refusal.cause);
-  const offersCenters = refusal.cause === 'outside' && selection.centerOptions.length > 1;
+  const isOutside = refusal.cause === 'outside';
+  const offersCenters = isOutside && selection.centerOptions.length > 1;
 
-  return (
-    <Sheet onClose={recorder.dismissRefusal}>
-      <RefusalExplanation refusal={refusal} />
+  const buttons = (
+    <>
       {needsSettings && <Button label={t('clock.location.openSettings')} onPress={openSettings} />}
       <Button
         label={t('common.retry')}
@@ -78,9 +66,21 @@ export function LocationRefusalSheet({
           onPress={() => setIsChoosingCenter(true)}
         />
       )}
-      {!needsSettings && !offersCenters && (
-        <Button label={t('common.cancel')} variant="tinted" onPress={recorder.dismissRefusal} />
-      )}
+    </>
+  );
+
+  return (
+    <Sheet
+      title={
+        isOutside
+          ? t('clock.location.outside', { distanceM: refusal.distanceM })
+          : t(`clock.location.failures.${refusal.cause}.title`)
+      }
+      footer={buttons}
+      hasCloseButton
+      onClose={recorder.dismissRefusal}
+    >
+      <RefusalExplanation refusal={refusal} />
       {isChoosingCenter && (
         <CenterSheet
           selection={selection}

@@ -12,6 +12,10 @@ import { useColors } from '@/styles/theme';
 import { radius, spacing } from '@/styles/tokens';
 
 import { EVENT_APPEARANCE } from './eventAppearance';
+import { useButtonDiameters } from './useButtonDiameters';
+
+const ICON_SIZE_RATIO = 0.28;
+const PADDING_RATIO = 0.11;
 
 const BUTTON_TONES: Record<ClockEventType, Tone> = {
   in: 'primary',
@@ -35,6 +39,7 @@ export function RoundActionButton({
 }: RoundActionButtonProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const diameter = useButtonDiameters()[isPrimary ? 'primary' : 'secondary'];
   const tone = BUTTON_TONES[type];
   const contentColor = isPrimary ? 'onFill' : tone;
   const label = t(isCheckingLocation ? 'clock.location.checking' : `clock.actions.${type}`);
@@ -51,8 +56,12 @@ export function RoundActionButton({
         onPress={onPress}
         style={[
           styles.button,
-          isPrimary ? styles.primary : styles.secondary,
-          { backgroundColor: colors[isPrimary ? tone : 'surface'] },
+          {
+            width: diameter,
+            height: diameter,
+            paddingHorizontal: diameter * PADDING_RATIO,
+            backgroundColor: colors[isPrimary ? tone : 'surface'],
+          },
         ]}
       >
         {isCheckingLocation ? (
@@ -60,7 +69,7 @@ export function RoundActionButton({
         ) : (
           <Icon
             name={EVENT_APPEARANCE[type].icon}
-            size={isPrimary ? 46 : 30}
+            size={Math.round(diameter * ICON_SIZE_RATIO)}
             color={contentColor}
           />
         )}
@@ -84,9 +93,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
     borderRadius: radius.pill,
   },
-  primary: { width: 160, height: 160 },
-  secondary: { width: 118, height: 118 },
 });

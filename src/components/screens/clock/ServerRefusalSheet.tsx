@@ -37,14 +37,18 @@ export function ServerRefusalSheet(): ReactNode {
     );
   };
   return (
-    <Sheet title={t('clock.refusalTitle')} isGrouped onClose={closeSheet}>
+    <Sheet
+      title={t('clock.refusalTitle')}
+      isGrouped
+      onClose={closeSheet}
+      footer={<Button label={t('clock.acknowledge')} onPress={closeSheet} />}
+    >
       <Text color="muted">{t('clock.refusalAdvice')}</Text>
       <Section>
         {refusals.map(({ event }) => (
           <ClockEntryRow key={event.id} event={event} />
         ))}
       </Section>
-      <Button label={t('clock.acknowledge')} onPress={closeSheet} />
     </Sheet>
   );
 }

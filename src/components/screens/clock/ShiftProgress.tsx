@@ -3,15 +3,18 @@ import { MINUTE_MS, roundToMinutes } from '@larkshift/domain/time/durations';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { PROGRESS_BAR_HEIGHT, ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { ClockDay } from '@/hooks/clock/useClockDay';
 import { useLiveValue } from '@/hooks/clock/useLiveValue';
 import { useFormatters } from '@/hooks/time/useFormatters';
 import { formatDuration } from '@/i18n/formatters';
-import { spacing } from '@/styles/tokens';
+import { spacing, typography } from '@/styles/tokens';
+import { useIsLargeText } from '@/styles/useIsLargeText';
+
+const CAPTION_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.4 };
 
 /** A running total agrees with the timer above it; a finished one is rounded as History rounds it. */
 function countWorkedMinutes({ events, status }: ClockDay, now: number): number {
@@ -41,11 +44,16 @@ export function ShiftProgress({ day }: { day: ClockDay }): ReactNode {
   const { formatTimeRange } = useFormatters();
   const workedMinutes = useLiveValue((now) => countWorkedMinutes(day, now));
   const { shifts, scheduledMinutes } = day;
+  // The captions never wrap by their length, which changes each minute and would move the buttons.
+  const isStacked = useIsLargeText() || shifts.length > 1;
+  const fontScale = Math.min(useWindowDimensions().fontScale, CAPTION_PROPS.maxFontSizeMultiplier);
 
   if (scheduledMinutes === 0) {
+    const captionsHeight = typography.detail.lineHeight * fontScale * (isStacked ? 2 : 1);
+    const scheduledDayHeight = PROGRESS_BAR_HEIGHT + spacing.sm + captionsHeight;
     return (
-      <View style={styles.container}>
-        <Text variant="detailStrong" color="muted" align="center">
+      <View style={[styles.container, { height: scheduledDayHeight }]}>
+        <Text variant="detailStrong" color="muted" align="center" {...CAPTION_PROPS}>
           {describeUnscheduledDay(t, day)}
         </Text>
       </View>
@@ -61,11 +69,16 @@ export function ShiftProgress({ day }: { day: ClockDay }): ReactNode {
           { value: -remainingMinutes, color: 'warningFill' },
         ]}
       />
-      <View style={styles.captions}>
-        <Text variant="detail" color="muted" tabular style={styles.schedule}>
+      <View style={isStacked ? styles.stackedCaptions : styles.captions}>
+        <Text variant="detail" color="muted" tabular {...CAPTION_PROPS} style={styles.schedule}>
           {shifts.map(formatTimeRange).join(', ')} · {formatDuration(scheduledMinutes)}
         </Text>
-        <Text variant="detailStrong" color={remainingMinutes < 0 ? 'warning' : 'text'} tabular>
+        <Text
+          variant="detailStrong"
+          color={remainingMinutes < 0 ? 'warning' : 'text'}
+          tabular
+          {...CAPTION_PROPS}
+        >
           {describeProgress(t, day, remainingMinutes)}
         </Text>
       </View>
@@ -74,12 +87,12 @@ export function ShiftProgress({ day }: { day: ClockDay }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { minHeight: 36, justifyContent: 'center', gap: spacing.sm },
+  container: { justifyContent: 'center', gap: spacing.sm },
   captions: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  stackedCaptions: { alignItems: 'center' },
   schedule: { flexShrink: 1 },
 });

@@ -14,7 +14,7 @@ function ConnectionNotice({ day }: { day: ClockDay }): ReactNode {
   const hasSendFailed = useClockQueue((queue) => queue.failureCount > 0);
   const flushQueue = useClockQueue((queue) => queue.flushQueue);
   const count = day.unsentEvents.length;
-  const bannerProps = { tone: 'warning', icon: 'cloud-offline-outline' } as const;
+  const bannerProps = { tone: 'warning', icon: 'cloud-offline-outline', isCompact: true } as const;
 
   if (!isOnline) {
     const message = count > 0 ? t('clock.offlineUnsent', { count }) : t('clock.offline');
@@ -43,7 +43,7 @@ export function SyncNotices({ day }: { day: ClockDay }): ReactNode {
     <>
       <ConnectionNotice day={day} />
       {hasUnreadableTaps && (
-        <Banner tone="danger" icon="alert-circle-outline" message={t('clock.unreadable')}>
+        <Banner isCompact tone="danger" icon="alert-circle-outline" message={t('clock.unreadable')}>
           <TextButton
             variant="bodyStrong"
             label={t('clock.acknowledge')}

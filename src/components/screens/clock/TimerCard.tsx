@@ -32,7 +32,7 @@ export function TimerCard({ day }: { day: ClockDay }): ReactNode {
           />
         </View>
         <WorkTimer events={day.events} />
-        <Text variant="detail" color="muted" align="center" aria-hidden>
+        <Text variant="detail" color="muted" align="center" maxFontSizeMultiplier={1.4} aria-hidden>
           {t('clock.workedToday')}
         </Text>
       </View>

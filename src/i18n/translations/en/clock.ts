@@ -12,6 +12,7 @@ export const clock = {
     complete: 'Hours complete',
     overtime: '{{minutes, duration}} overtime',
   },
+  company: 'Company',
   center: 'Work center',
   activity: 'Activity',
   needsLocation: 'Checks your location',
@@ -66,11 +67,11 @@ export const clock = {
   location: {
     checking: 'Checking location…',
     inside: 'At workplace',
-    outside: 'Outside ({{distanceM, number}} m away)',
+    outside: 'Outside ({{distanceM, number}}\u00a0m away)',
     outsideMessage:
-      'You need to be within {{radiusM, number}} m of {{centerName}} to clock in. Nothing was recorded.',
+      'You need to be within {{radiusM, number}}\u00a0m of {{centerName}} to clock in. Nothing was recorded.',
     missing: 'Location not available',
-    meters: '{{distanceM, number}} m',
+    meters: '{{distanceM, number}}\u00a0m',
     you: 'You',
     chooseCenter: 'Choose another center',
     openSettings: 'Open Settings',
@@ -113,6 +114,6 @@ export const clockViolations = {
   clock_not_clocked_in: 'No clock-in was recorded before it.',
   clock_not_on_break: 'You were not on a break.',
   clock_outside_geofence:
-    'You were {{distanceM, number}} m from {{centerName}}. The limit is {{radiusM, number}} m.',
+    'You were {{distanceM, number}}\u00a0m from {{centerName}}. The limit is {{radiusM, number}}\u00a0m.',
   clock_unknown_selection: 'The work center or the activity no longer exists.',
 };

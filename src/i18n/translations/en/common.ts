@@ -38,6 +38,7 @@ export const common = {
   noResults: { title: 'No results', message: 'Check the spelling, or try another filter.' },
   offline: {
     title: 'You are offline',
+    advice: 'Connect to Wi-Fi or mobile data, then try again.',
     notSaved: 'This is not saved on your phone yet. It will appear when you reconnect.',
     savedCopy: 'You are offline. Showing what’s saved on this phone.',
   },
@@ -80,4 +81,6 @@ export const commonViolations = {
   nonexistent_time: 'The clocks go forward on {{date, date}}, so {{time}} doesn’t exist that day.',
   not_found: 'This no longer exists.',
   rate_limited: 'Too many attempts. Wait a minute and try again.',
+  write_limit_reached:
+    'You’ve sent a lot in a short time. Wait {{minutes}} minutes, then send this again.',
 };

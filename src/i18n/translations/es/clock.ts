@@ -19,6 +19,7 @@ export const clock: typeof en.clock = {
     complete: 'Jornada completa',
     overtime: '{{minutes, duration}} extra',
   },
+  company: 'Empresa',
   center: 'Centro de trabajo',
   activity: 'Actividad',
   needsLocation: 'Requiere ubicación',
@@ -48,11 +49,10 @@ export const clock: typeof en.clock = {
   saveFailed: 'El teléfono no ha podido guardar el fichaje y no se ha registrado. Reinténtalo.',
   unreadable:
     'No se han podido leer algunos fichajes guardados en este teléfono. Revisa tu historial y corrige los que falten.',
-  offline: 'No tienes conexión. Puedes fichar y lo enviaremos cuando vuelvas a conectarte.',
-  offlineUnsent_one:
-    'No tienes conexión. Hay {{count}} fichaje guardado en este teléfono que se enviará al reconectar.',
+  offline: 'No tienes conexión. Puedes fichar y lo enviaremos al reconectar.',
+  offlineUnsent_one: 'No tienes conexión. {{count}} fichaje guardado se enviará al reconectar.',
   offlineUnsent_other:
-    'No tienes conexión. Hay {{count}} fichajes guardados en este teléfono que se enviarán al reconectar.',
+    'No tienes conexión. {{count}} fichajes guardados se enviarán al reconectar.',
   unreachable_one: 'El servidor no responde. Hay {{count}} fichaje guardado en este teléfono.',
   unreachable_other: 'El servidor no responde. Hay {{count}} fichajes guardados en este teléfono.',
   waitingToSend: 'Pendiente de envío',
@@ -73,11 +73,11 @@ export const clock: typeof en.clock = {
   location: {
     checking: 'Buscando ubicación…',
     inside: 'En el centro de trabajo',
-    outside: 'Fuera del centro (a {{distanceM, number}} m)',
+    outside: 'Fuera del centro (a {{distanceM, number}}\u00a0m)',
     outsideMessage:
       'Para fichar tienes que estar a menos de {{radiusM, number}}\u00a0m de {{centerName}}. No se ha registrado nada.',
     missing: 'Ubicación no disponible',
-    meters: '{{distanceM, number}} m',
+    meters: '{{distanceM, number}}\u00a0m',
     you: 'Tú',
     chooseCenter: 'Elegir otro centro',
     openSettings: 'Abrir Ajustes',
@@ -122,6 +122,6 @@ export const clockViolations: typeof en.clockViolations = {
   clock_not_clocked_in: 'No hay una entrada registrada antes.',
   clock_not_on_break: 'No estabas en pausa.',
   clock_outside_geofence:
-    'Estabas a {{distanceM, number}} m de {{centerName}}. El límite es de {{radiusM, number}} m.',
+    'Estabas a {{distanceM, number}}\u00a0m de {{centerName}}. El límite es de {{radiusM, number}}\u00a0m.',
   clock_unknown_selection: 'El centro de trabajo o la actividad ya no existe.',
 };

@@ -43,6 +43,7 @@ export const common: typeof en.common = {
   },
   offline: {
     title: 'No tienes conexión',
+    advice: 'Conéctate a una red wifi o a los datos móviles y reinténtalo.',
     notSaved: 'Esto aún no está guardado en tu teléfono. Aparecerá cuando vuelvas a conectarte.',
     savedCopy: 'No tienes conexión. Ves lo guardado en este teléfono.',
   },
@@ -86,4 +87,6 @@ export const commonViolations: typeof en.commonViolations = {
     'El {{date, date}} se adelanta la hora, así que las {{time}} no existen ese día.',
   not_found: 'Esto ya no existe.',
   rate_limited: 'Demasiados intentos. Espera un minuto y vuelve a probar.',
+  write_limit_reached:
+    'Has enviado mucho en poco tiempo. Espera {{minutes}} minutos y vuelve a enviarlo.',
 };
