@@ -28,6 +28,7 @@ export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import {
-  type LayoutChangeEvent,
+  type LayoutRectangle,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   ScrollView,
@@ -23,6 +23,7 @@ export function ChipGroup<Value>(props: RadioGroupProps<Value>): ReactNode {
   const screenWidth = useWindowDimensions().width;
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
+  const chipLayouts = useRef(new Map<Value, LayoutRectangle>());
   const [overflowsLeft, setOverflowsLeft] = useState(false);
   const [overflowsRight, setOverflowsRight] = useState(false);
 
@@ -34,10 +35,18 @@ export function ChipGroup<Value>(props: RadioGroupProps<Value>): ReactNode {
     scrollOffset.current = nativeEvent.contentOffset.x;
     updateOverflow(nativeEvent.contentSize.width);
   };
-  // A chip that is selected from the start, as by a link, may lie beyond the screen's edge.
-  const revealChip = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    const x = layout.x + layout.width + OVERFLOW_HINT_WIDTH - screenWidth;
-    if (x > 0) scrollViewRef.current?.scrollTo({ x, animated: false });
+  const revealChip = (value: Value, animated: boolean): void => {
+    const layout = chipLayouts.current.get(value);
+    if (!layout) return;
+    const minOffset = layout.x + layout.width + OVERFLOW_HINT_WIDTH - screenWidth;
+    const maxOffset = Math.max(0, layout.x - OVERFLOW_HINT_WIDTH);
+    const x = Math.min(Math.max(scrollOffset.current, minOffset), maxOffset);
+    if (x !== scrollOffset.current) scrollViewRef.current?.scrollTo({ x, animated });
+  };
+  const handleChipLayout = (value: Value, layout: LayoutRectangle): void => {
+    chipLayouts.current.set(value, layout);
+    // A chip that is selected from the start, as by a link, may lie beyond the screen's edge.
+    if (value === props.value) revealChip(value, false);
   };
 
   return (
@@ -56,7 +65,11 @@ export function ChipGroup<Value>(props: RadioGroupProps<Value>): ReactNode {
         <RadioOptions
           {...props}
           optionStyle={styles.target}
-          onSelectedOptionLayout={revealChip}
+          onOptionLayout={handleChipLayout}
+          onChange={(value) => {
+            revealChip(value, true);
+            props.onChange(value);
+          }}
           renderLabel={(label, isSelected) => (
             <View style={[styles.chip, isSelected && styles.selected]}>
               <Text color={isSelected ? 'onFill' : 'text'}>{label}</Text>

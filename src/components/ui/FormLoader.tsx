@@ -1,28 +1,17 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { QueryResult } from '@/hooks/queries/queryResult';
-
 import { CancelFormButton } from './CancelFormButton';
-import { QueryView } from './QueryView';
-import { Screen } from './Screen';
-import { ScrollContent } from './ScrollContent';
-
-interface FormLoaderProps<Data> {
-  title: string;
-  result: QueryResult<Data>;
-  children: (data: Data) => ReactNode;
-}
+import { ScreenLoader, type ScreenLoaderProps } from './ScreenLoader';
 
 /** Renders a form once its data has loaded. A later query error keeps the form and its input. */
-export function FormLoader<Data>({ title, result, children }: FormLoaderProps<Data>): ReactNode {
-  if (result.data !== undefined) return children(result.data);
+export function FormLoader<Data>(props: ScreenLoaderProps<Data>): ReactNode {
   return (
-    <Screen title={title}>
-      <Stack.Screen options={{ headerLeft: () => <CancelFormButton /> }} />
-      <ScrollContent>
-        <QueryView result={result}>{children}</QueryView>
-      </ScrollContent>
-    </Screen>
+    <>
+      {props.result.data === undefined && (
+        <Stack.Screen options={{ headerLeft: () => <CancelFormButton /> }} />
+      )}
+      <ScreenLoader {...props} />
+    </>
   );
 }

@@ -49,7 +49,10 @@ export function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          inputProps.multiline && [styles.multiline, isLargeText && styles.tallMultiline],
+        ]}
       />
       {trailing}
     </View>
@@ -79,4 +82,5 @@ const useStyles = createStyles((colors) => ({
     color: colors.text,
   },
   multiline: { minHeight: 88, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+  tallMultiline: { minHeight: 150 },
 }));

@@ -16,7 +16,7 @@ interface QueryViewProps<Data> {
 
 /** Renders the loading, offline or error state of a query, or else its data. */
 export function QueryView<Data>({
-  result: { status, data, retry },
+  result: { status, data, isDenied, retry },
   skeleton = <Skeleton />,
   children,
 }: QueryViewProps<Data>): ReactNode {
@@ -25,10 +25,10 @@ export function QueryView<Data>({
     return (
       <Card>
         <EmptyState
-          icon="alert-circle-outline"
-          tone="danger"
-          title={t('common.errors.loadTitle')}
-          message={t('common.errors.loadMessage')}
+          icon={isDenied ? 'lock-closed-outline' : 'alert-circle-outline'}
+          tone={isDenied ? 'muted' : 'danger'}
+          title={t(isDenied ? 'common.errors.deniedTitle' : 'common.errors.loadTitle')}
+          message={t(isDenied ? 'common.errors.deniedMessage' : 'common.errors.loadMessage')}
           action={{ label: t('common.retry'), onPress: retry }}
         />
       </Card>

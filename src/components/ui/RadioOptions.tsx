@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { LayoutChangeEvent, StyleProp, ViewStyle } from 'react-native';
+import type { LayoutRectangle, StyleProp, ViewStyle } from 'react-native';
 
 import type { Option } from './OptionSheet';
 import { Touchable } from './Touchable';
@@ -13,7 +13,7 @@ export interface RadioGroupProps<Value> {
 interface RadioOptionsProps<Value> extends RadioGroupProps<Value> {
   renderLabel: (label: string, isSelected: boolean) => ReactNode;
   optionStyle: StyleProp<ViewStyle>;
-  onSelectedOptionLayout?: (event: LayoutChangeEvent) => void;
+  onOptionLayout?: (value: Value, layout: LayoutRectangle) => void;
 }
 
 /** The radio buttons of a ChipGroup or a SegmentedControl, which supplies the radiogroup. */
@@ -23,7 +23,7 @@ export function RadioOptions<Value>({
   onChange,
   renderLabel,
   optionStyle,
-  onSelectedOptionLayout,
+  onOptionLayout,
 }: RadioOptionsProps<Value>): ReactNode {
   return options.map((option) => {
     const isSelected = option.value === value;
@@ -34,7 +34,7 @@ export function RadioOptions<Value>({
         label={option.label}
         aria-checked={isSelected}
         onPress={() => onChange(option.value)}
-        onLayout={isSelected ? onSelectedOptionLayout : undefined}
+        onLayout={({ nativeEvent }) => onOptionLayout?.(option.value, nativeEvent.layout)}
         style={optionStyle}
       >
         {renderLabel(option.label, isSelected)}

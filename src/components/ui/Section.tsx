@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { createStyles } from '@/styles/theme';
-import { CARD_SHADOW, radius, spacing } from '@/styles/tokens';
+import { CARD_SHADOW, MAX_FONT_SCALE, radius, spacing } from '@/styles/tokens';
 import { useIsLargeText } from '@/styles/useIsLargeText';
 
 import { Text } from './Text';
@@ -30,7 +30,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
       )}
       {action && (
         <View style={[styles.action, !isLargeText && styles.inlineAction]}>
-          <TextButton variant="detailStrong" {...action} />
+          <TextButton variant="detailStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} {...action} />
         </View>
       )}
     </View>

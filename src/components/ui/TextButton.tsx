@@ -10,13 +10,25 @@ interface TextButtonProps {
   label: string;
   onPress: () => void;
   variant?: TextVariant;
+  /** The default suits a navigation bar, whose height is fixed. */
+  maxFontSizeMultiplier?: number;
 }
 
 /** A text-only action for a navigation bar or a section header. */
-export function TextButton({ label, onPress, variant = 'label' }: TextButtonProps): ReactNode {
+export function TextButton({
+  label,
+  onPress,
+  variant = 'label',
+  maxFontSizeMultiplier = 1.4,
+}: TextButtonProps): ReactNode {
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
-      <Text variant={variant} color="primary" align="center" maxFontSizeMultiplier={1.4}>
+      <Text
+        variant={variant}
+        color="primary"
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </Text>
     </Touchable>

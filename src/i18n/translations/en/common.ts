@@ -45,6 +45,8 @@ export const common = {
   errors: {
     loadTitle: 'This didn’t load',
     loadMessage: 'Check your connection and try again.',
+    deniedTitle: 'This isn’t available',
+    deniedMessage: 'It may have been removed, or be meant for someone else.',
     unreachable: 'We couldn’t reach the server. Check your connection and try again.',
     unexpected: 'Something went wrong. Please try again.',
     crashTitle: 'Something went wrong',

@@ -50,6 +50,8 @@ export const common: typeof en.common = {
   errors: {
     loadTitle: 'No se ha podido cargar',
     loadMessage: 'Comprueba tu conexión y vuelve a intentarlo.',
+    deniedTitle: 'Esto no está disponible',
+    deniedMessage: 'Puede que se haya eliminado o que sea para otra persona.',
     unreachable: 'No hemos podido contactar con el servidor. Comprueba tu conexión y reinténtalo.',
     unexpected: 'Algo ha fallado. Vuelve a intentarlo.',
     crashTitle: 'Algo ha fallado',
