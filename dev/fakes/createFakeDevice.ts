@@ -18,12 +18,14 @@ export interface FakeDevice extends Omit<Dependencies, 'backend' | 'PdfViewer' |
   localFiles: FakeLocalFiles;
   localNotifications: FakeLocalNotifications;
   location: FakeLocation;
+  getOpenSettingsCount: () => number;
   /** Makes the phone's clock fast (positive) or slow (negative). */
   setClockOffset: (offsetMs: number) => void;
 }
 
 export function createFakeDevice(): FakeDevice {
   let clockOffsetMs = 0;
+  let openSettingsCount = 0;
   const getDeviceTime = (): number => Date.now() + clockOffsetMs;
   return {
     biometrics: createFakeBiometrics(),
@@ -33,6 +35,10 @@ export function createFakeDevice(): FakeDevice {
     localNotifications: createFakeLocalNotifications(),
     location: createFakeLocation(getDeviceTime),
     getDeviceTime,
+    async openSettings() {
+      openSettingsCount += 1;
+    },
+    getOpenSettingsCount: () => openSettingsCount,
     DateTimePicker: FakeDateTimePicker,
     setClockOffset(offsetMs) {
       clockOffsetMs = offsetMs;

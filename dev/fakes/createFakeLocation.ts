@@ -9,20 +9,15 @@ export interface FakeLocation extends LocationProvider {
   moveTo: (origin: Coordinates, distanceM?: number, overrides?: Partial<LocationFix>) => void;
   setReader: (readResult: () => LocationResult | Promise<LocationResult>) => void;
   readCount: number;
-  openSettingsCount: number;
 }
 
 export function createFakeLocation(getDeviceTime: () => number): FakeLocation {
   let readResult: () => LocationResult | Promise<LocationResult> = () => ({ status: 'denied' });
   const location: FakeLocation = {
     readCount: 0,
-    openSettingsCount: 0,
     async readLocation() {
       location.readCount += 1;
       return readResult();
-    },
-    async openSettings() {
-      location.openSettingsCount += 1;
     },
     setReader(reader) {
       readResult = reader;

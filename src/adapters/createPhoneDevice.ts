@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 import type { Dependencies } from '@/ports/dependencies';
 
 import { biometrics } from './biometrics';
@@ -18,6 +20,7 @@ export function createPhoneDevice(): Omit<Dependencies, 'backend' | 'pushGateway
     localNotifications: createLocalNotifications(),
     location: locationProvider,
     getDeviceTime: Date.now,
+    openSettings: () => Linking.openSettings(),
     DateTimePicker: NativeDateTimePicker,
     PdfViewer: NativePdfViewer,
   };

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@larkshift/domain/time/durations';
 import * as Location from 'expo-location';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { LocationProvider, LocationResult } from '@/ports/location';
 import { applyDeadline } from '@/services/networkErrors';
@@ -54,5 +54,4 @@ async function readLocation(): Promise<LocationResult> {
 
 export const locationProvider: LocationProvider = {
   readLocation: () => readLocation().catch(() => ({ status: 'timeout' })),
-  openSettings: () => Linking.openSettings(),
 };

@@ -21,6 +21,8 @@ export interface Dependencies {
   pushGateway: PushGateway;
   /** The phone's own clock, in epoch milliseconds. It may be wrong. */
   getDeviceTime: () => number;
+  /** Opens the app's page in the system settings, where its permissions are. */
+  openSettings: () => Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   PdfViewer: ComponentType<PdfViewerProps>;
 }

@@ -14,5 +14,4 @@ export type LocationResult = { status: 'fixed'; fix: LocationFix } | { status: L
 export interface LocationProvider {
   /** Asks for permission if needed, then waits at most 15 s for a fresh fix. Never rejects. */
   readLocation(): Promise<LocationResult>;
-  openSettings(): Promise<void>;
 }

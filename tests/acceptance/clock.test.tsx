@@ -124,7 +124,7 @@ test('guides to Settings when the policy blocks and permission is denied', async
   await pressButton('Open Settings');
 
   expect(screen.getByText('Location access is off')).toBeOnTheScreen();
-  expect(phone.location.openSettingsCount).toBe(1);
+  expect(phone.getOpenSettingsCount()).toBe(1);
   expect(await workplace.findEvents()).toEqual([]);
 });
 

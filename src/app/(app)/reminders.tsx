@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReminderSwitches } from '@/components/screens/account/ReminderSwitches';
 import { NotificationPrompt } from '@/components/screens/notifications/NotificationPrompt';
+import { ReminderSwitches } from '@/components/screens/notifications/ReminderSwitches';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 

@@ -9,7 +9,7 @@ const MAX_SETTINGS_VISIT_MS = 2 * MINUTE_MS;
 
 /** Returns the function that opens the phone's settings. `onReturn` runs when the user comes back. */
 export function useLocationSettings(onReturn: () => void): () => void {
-  const { location, getDeviceTime } = useDependencies();
+  const { openSettings, getDeviceTime } = useDependencies();
   const openedAt = useRef(-Infinity);
 
   const handleForeground = useEffectEvent(() => {
@@ -25,6 +25,6 @@ export function useLocationSettings(onReturn: () => void): () => void {
 
   return () => {
     openedAt.current = getDeviceTime();
-    void location.openSettings();
+    void openSettings();
   };
 }

@@ -7,6 +7,7 @@ import { callFunction } from '@/services/callFunction';
 import type { CachedFile } from '@/services/fileCache.service';
 import { OfflineError } from '@/services/networkErrors';
 
+import { useLockStatus } from '../lock/useLockStatus';
 import type { QueryResult } from '../queries/queryResult';
 import { useDependencies } from '../useDependencies';
 import { OFFLINE_URLS_KEY, useFileCache } from './useFileCache';
@@ -18,16 +19,17 @@ export interface FileRequest {
   isKeptOffline: boolean;
 }
 
-/** The data is null when the server has no such file for this user. */
+/** Takes the file from the cache, or else downloads it. */
 export function useOpenedFile({
   reference,
   fileUrl,
   isKeptOffline,
-}: FileRequest): QueryResult<CachedFile | null> {
+}: FileRequest): QueryResult<CachedFile> {
   const { backend, connectivity } = useDependencies();
   const queryClient = useQueryClient();
   const cache = useFileCache();
 
+  /** Resolves null when the server has no such file for this user. */
   async function loadFile(signal: AbortSignal): Promise<CachedFile | null> {
     const cachedFile = isKeptOffline ? await cache.findFile(fileUrl) : null;
     if (cachedFile) return cachedFile;
@@ -46,6 +48,8 @@ export function useOpenedFile({
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['file', reference, fileUrl],
     queryFn: ({ signal }) => loadFile(signal),
+    // A link can mount the viewer behind the lock screen, and getFile marks a document as opened.
+    enabled: useLockStatus() === 'unlocked',
     networkMode: 'always',
     refetchOnReconnect: true,
     staleTime: Infinity,
@@ -62,7 +66,8 @@ export function useOpenedFile({
   );
 
   const retry = (): void => void refetch();
-  if (data !== undefined) return { status: 'ready', data, retry };
+  if (data === null) return { status: 'error', data: undefined, isDenied: true, retry };
+  if (data) return { status: 'ready', data, retry };
   if (!error || isFetching) return { status: 'loading', data, retry };
   return { status: error instanceof OfflineError ? 'offline' : 'error', data, retry };
 }

@@ -20,7 +20,8 @@ export interface Composer {
   updateDraft: (changes: Partial<MessageDraft>) => void;
   /** The message that was sent and is not among the confirmed messages yet. */
   outgoing: MessageDraft | null;
-  error: unknown;
+  /** Why the draft was not sent. Editing the draft clears it. */
+  error: Error | null;
   isTooLong: boolean;
   canSend: boolean;
   /** True when leaving the screen could lose what the user entered. */
@@ -31,7 +32,7 @@ export interface Composer {
 const EMPTY_DRAFT: MessageDraft = { body: '', file: null };
 
 /** Sends one message at a time. A failed message returns to the draft, before any newer text. */
-export function useComposer(employeeId: string, confirmedMessages: Message[] = []): Composer {
+export function useComposer(employeeId: string, confirmedMessages: Message[]): Composer {
   const { localFiles } = useDependencies();
   const sender = useSession().employee;
   const [draft, setDraft] = useState(EMPTY_DRAFT);
@@ -60,7 +61,10 @@ export function useComposer(employeeId: string, confirmedMessages: Message[] = [
 
   return {
     draft,
-    updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
+    updateDraft: (changes) => {
+      if (error) reset();
+      setDraft((current) => ({ ...current, ...changes }));
+    },
     outgoing: isPending || (isSuccess && !isConfirmed) ? variables : null,
     error,
     isTooLong,

@@ -4,6 +4,8 @@ type QueryStatus = 'loading' | 'offline' | 'error' | 'ready';
 export interface QueryResult<Data> {
   status: QueryStatus;
   data: Data | undefined;
+  /** With the status "error": the rules refused the read, as they do for a missing record. */
+  isDenied?: boolean;
   retry: () => void;
 }
 
@@ -39,6 +41,7 @@ export function combineQueryResults<Data extends Record<string, unknown>>(result
     data: hasData
       ? (Object.fromEntries(entries.map(([key, result]) => [key, result.data])) as Data)
       : undefined,
+    isDenied: entries.some(([, result]) => result.isDenied),
     retry: () => entries.forEach(([, result]) => result.retry()),
   };
 }

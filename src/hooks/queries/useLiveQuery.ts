@@ -6,6 +6,7 @@ import { SECOND_MS } from '@larkshift/domain/time/durations';
 import { hashKey, type QueryKey, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { hasErrorCode } from '@/services/auth.service';
 import { getRecordQueryKey } from '@/services/queryCache.service';
 import { type RecordQuery, subscribeToRecords } from '@/services/recordQuery';
 import { subscribeToRecord } from '@/services/subscribeToRecord';
@@ -16,10 +17,16 @@ import { getQueryStatus, type QueryResult } from './queryResult';
 
 const FIRST_SNAPSHOT_TIMEOUT_MS = 15 * SECOND_MS;
 
+interface Failure {
+  attemptKey: string;
+  cause: 'timeout' | 'denied' | 'other';
+}
+
 interface Subscription<Data> {
   queryKey: QueryKey;
   /** A change of this value restarts the listener. */
   source: object | null;
+  gcTime?: number;
   subscribe: (onData: (data: Data) => void, onError: (error: unknown) => void) => () => void;
 }
 
@@ -27,17 +34,18 @@ function useSubscription<Data>({
   queryKey,
   source,
   subscribe,
+  ...cacheOptions
 }: Subscription<Data>): QueryResult<Data> {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const { data } = useQuery<Data>({ queryKey, queryFn: skipToken });
+  const { data } = useQuery<Data>({ queryKey, queryFn: skipToken, ...cacheOptions });
   const [retryCount, setRetryCount] = useState(0);
-  const [failure, setFailure] = useState<{ attemptKey: string; isTimeout: boolean } | null>(null);
+  const [failure, setFailure] = useState<Failure | null>(null);
   const attemptKey = hashKey([source, retryCount, isOnline]);
 
   const startListener = useEffectEvent(() => {
     const timer = setTimeout(
-      () => setFailure({ attemptKey, isTimeout: true }),
+      () => setFailure({ attemptKey, cause: 'timeout' }),
       FIRST_SNAPSHOT_TIMEOUT_MS,
     );
     const unsubscribe = subscribe(
@@ -46,9 +54,10 @@ function useSubscription<Data>({
         setFailure(null);
         queryClient.setQueryData(queryKey, snapshotData);
       },
-      () => {
+      (error) => {
         clearTimeout(timer);
-        setFailure({ attemptKey, isTimeout: false });
+        const cause = hasErrorCode(error, 'permission-denied') ? 'denied' : 'other';
+        setFailure({ attemptKey, cause });
       },
     );
     return () => {
@@ -60,10 +69,11 @@ function useSubscription<Data>({
 
   const hasData = data !== undefined;
   // After a timeout the listener keeps trying, so an earlier copy stays on screen.
-  const hasFailed = failure?.attemptKey === attemptKey && !(failure.isTimeout && hasData);
+  const hasFailed = failure?.attemptKey === attemptKey && !(failure.cause === 'timeout' && hasData);
   return {
     data,
     status: getQueryStatus({ hasData, hasFailed, isOnline }),
+    isDenied: hasFailed && failure.cause === 'denied',
     retry: () => setRetryCount((count) => count + 1),
   };
 }
@@ -99,6 +109,8 @@ export function useLiveRecord<Name extends CollectionName>(
   return useSubscription({
     queryKey: getLiveRecordKey(collectionName, id),
     source: reference,
+    // A form takes its initial values from the record, so no copy may outlive its listener.
+    gcTime: 0,
     subscribe: (onData, onError) => subscribeToRecord(db, reference, onData, onError),
   });
 }

@@ -16,7 +16,7 @@ interface CurrentLocationButtonProps {
 
 export function CurrentLocationButton({ onLocate }: CurrentLocationButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { location } = useDependencies();
+  const { location, openSettings } = useDependencies();
   const [result, setResult] = useState<LocationResult | { status: 'reading' } | null>(null);
 
   const readLocation = async (): Promise<void> => {
@@ -52,7 +52,7 @@ export function CurrentLocationButton({ onLocate }: CurrentLocationButtonProps):
             <TextButton
               label={t('company.centers.openSettings')}
               variant="bodyStrong"
-              onPress={() => void location.openSettings()}
+              onPress={() => void openSettings()}
             />
           )}
         </Banner>

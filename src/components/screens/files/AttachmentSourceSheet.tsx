@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFileSelection } from '@/hooks/files/useFileSelection';
+import { useDependencies } from '@/hooks/useDependencies';
 import { useSheetCloseDelay } from '@/hooks/useSheetCloseDelay';
 import type { LocalFile } from '@/ports/files';
 
@@ -29,6 +29,7 @@ export function AttachmentSourceSheet({
   onClose,
 }: AttachmentSourceSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { openSettings } = useDependencies();
   const runAfterSheetCloses = useSheetCloseDelay();
   const { selectFile, isCameraDenied, error } = useFileSelection((file) => {
     onSelect(file);
@@ -50,13 +51,9 @@ export function AttachmentSourceSheet({
       {isCameraDenied && (
         <>
           <Banner tone="warning" icon="camera-outline" message={t('files.attach.cameraDenied')} />
-          <Button
-            label={t('files.attach.openSettings')}
-            onPress={() => void Linking.openSettings()}
-          />
+          <Button label={t('files.attach.openSettings')} onPress={() => void openSettings()} />
         </>
       )}
-      <Button label={t('common.cancel')} variant="tinted" onPress={onClose} />
     </Sheet>
   );
 }

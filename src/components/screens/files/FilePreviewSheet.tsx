@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import type { LocalFile } from '@/ports/files';
 import { radius } from '@/styles/tokens';
@@ -21,7 +19,6 @@ interface FilePreviewSheetProps {
 
 /** Shows a picked file before it is uploaded. */
 export function FilePreviewSheet({ file, onClose, children }: FilePreviewSheetProps): ReactNode {
-  const { t } = useTranslation();
   const height = useWindowDimensions().height * PREVIEW_HEIGHT_FRACTION;
   return (
     <Sheet title={file.name} onClose={onClose} isGrouped>
@@ -30,7 +27,6 @@ export function FilePreviewSheet({ file, onClose, children }: FilePreviewSheetPr
         <FileContent file={file} label={file.name} />
       </GestureHandlerRootView>
       {children}
-      <Button label={t('common.done')} variant="tinted" onPress={onClose} />
     </Sheet>
   );
 }

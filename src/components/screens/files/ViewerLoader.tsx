@@ -14,21 +14,13 @@ interface ViewerLoaderProps<Data> {
 
 export function ViewerLoader<Data>({
   title,
-  result: { status, data, retry },
+  result,
   children,
 }: ViewerLoaderProps<Data>): ReactNode {
-  if (status === 'ready' && data !== undefined) return children(data);
-  // The security rules answer a read of a deleted record with an error.
-  const isUnavailable = status === 'error';
+  if (result.status === 'ready' && result.data !== undefined) return children(result.data);
   return (
-    <Screen title={title} showsOfflineNotice={false}>
-      <ViewerPlaceholder
-        result={
-          isUnavailable
-            ? { status: 'ready', data: null, retry }
-            : { status, data: undefined, retry }
-        }
-      />
+    <Screen title={title}>
+      <ViewerPlaceholder result={result} />
     </Screen>
   );
 }

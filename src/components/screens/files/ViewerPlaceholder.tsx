@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { OfflineState } from '@/components/ui/OfflineState';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
@@ -25,31 +27,35 @@ function PageSkeleton(): ReactNode {
   );
 }
 
-/** What the viewer shows without a file. A "ready" result means that the file is unavailable. */
-export function ViewerPlaceholder({ result }: { result: QueryResult<null> }): ReactNode {
+/** What the viewer shows without a file: why it is missing, or that it is loading. */
+export function ViewerPlaceholder({ result }: { result: QueryResult<unknown> }): ReactNode {
   const { t } = useTranslation();
-  return (
-    <ScrollContent>
-      {result.status === 'offline' ? (
+
+  function renderState(): ReactNode {
+    if (result.status === 'offline') {
+      return (
+        <Card>
+          <OfflineState message={t('files.viewer.offlineMessage')} />
+        </Card>
+      );
+    }
+    if (result.isDenied) {
+      return (
         <EmptyState
-          icon="cloud-offline-outline"
-          tone="warning"
-          title={t('common.offline.title')}
-          message={t('files.viewer.offlineMessage')}
+          icon="document-outline"
+          tone="muted"
+          title={t('files.viewer.unavailableTitle')}
+          message={t('files.viewer.unavailableMessage')}
+          action={{ label: t('files.viewer.goBack'), onPress: () => router.back() }}
         />
-      ) : (
-        <QueryView result={result} skeleton={<PageSkeleton />}>
-          {() => (
-            <EmptyState
-              icon="document-outline"
-              tone="muted"
-              title={t('files.viewer.unavailableTitle')}
-              message={t('files.viewer.unavailableMessage')}
-              action={{ label: t('common.retry'), onPress: result.retry }}
-            />
-          )}
-        </QueryView>
-      )}
-    </ScrollContent>
-  );
+      );
+    }
+    return (
+      <QueryView result={result} skeleton={<PageSkeleton />}>
+        {() => null}
+      </QueryView>
+    );
+  }
+
+  return <ScrollContent>{renderState()}</ScrollContent>;
 }

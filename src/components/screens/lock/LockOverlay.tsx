@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform, View } from 'react-native';
+import { BackHandler, Modal, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { createStyles } from '@/styles/theme';
@@ -14,7 +14,11 @@ export function LockOverlay({ children }: { children: ReactNode }): ReactNode {
   // Android draws modal screens inside BiometricGate, which hides them without a cover.
   if (!children) return null;
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => undefined}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => BackHandler.exitApp()}
+    >
       {cover}
     </Modal>
   );

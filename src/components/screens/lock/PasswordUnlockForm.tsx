@@ -4,31 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
-import { usePasswordVerification } from '@/hooks/account/usePasswordMutations';
+import { FormPasswordField } from '@/components/ui/FormPasswordField';
 import { useSchemaForm } from '@/hooks/forms/useSchemaForm';
+import { useServerMutation } from '@/hooks/queries/useServerMutation';
+import { verifyPassword } from '@/services/account.service';
 
 const passwordSchema = credentialsSchema.pick({ password: true });
 
 export function PasswordUnlockForm({ onUnlock }: { onUnlock: () => void }): ReactNode {
   const { t } = useTranslation();
-  const verification = usePasswordVerification();
+  const verification = useServerMutation(verifyPassword);
   const { control, handleSubmit } = useSchemaForm(passwordSchema, { password: '' });
   const submitForm = handleSubmit(({ password }) => {
     if (!verification.isPending) verification.mutate(password, { onSuccess: onUnlock });
   });
   return (
     <>
-      <FormTextField
-        control={control}
-        name="password"
-        label={t('auth.password')}
-        icon="lock-closed-outline"
-        isPassword
-        autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
+      <FormPasswordField control={control} name="password" onSubmitEditing={submitForm} />
       <ErrorBanner error={verification.error} />
       <Button
         label={t('account.lock.unlockWithPassword')}

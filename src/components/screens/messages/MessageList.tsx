@@ -1,6 +1,7 @@
 import { buildTimeline, type TimelineEntry } from '@larkshift/domain/messages/buildTimeline';
 import type { Message } from '@larkshift/domain/messages/message';
 import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { MessageDraft } from '@/hooks/messages/useComposer';
@@ -8,6 +9,7 @@ import { useFormatDay } from '@/hooks/notifications/useFormatDay';
 import { useSession } from '@/hooks/session/useSession';
 import { spacing } from '@/styles/tokens';
 
+import { NotificationPrompt } from '../notifications/NotificationPrompt';
 import { MessageRow } from './MessageRow';
 import { OutgoingMessage } from './OutgoingMessage';
 
@@ -20,10 +22,13 @@ interface MessageListProps {
 
 /** A FlatList, because FlashList 2.0 cannot be inverted. */
 export function MessageList({ messages, outgoing, onLoadOlder }: MessageListProps): ReactNode {
-  const { timezone } = useSession().company;
+  const { t } = useTranslation();
+  const { employee: viewer, company } = useSession();
+  const { timezone } = company;
   const formatDay = useFormatDay();
   const listRef = useRef<FlatList<TimelineEntry>>(null);
   const timeline = useMemo(() => buildTimeline(messages, timezone), [messages, timezone]);
+  const isAwaitingReply = messages[0]?.senderId === viewer.id;
 
   useEffect(() => {
     if (outgoing) listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -32,11 +37,17 @@ export function MessageList({ messages, outgoing, onLoadOlder }: MessageListProp
   return (
     <FlatList
       ref={listRef}
+      aria-label={t('messages.conversation')}
       inverted
       data={timeline}
       keyExtractor={({ message }) => message.id}
       renderItem={({ item }) => <MessageRow entry={item} dateLabel={formatDay(item.date)} />}
-      ListHeaderComponent={outgoing && <OutgoingMessage draft={outgoing} />}
+      ListHeaderComponent={
+        <>
+          {outgoing && <OutgoingMessage draft={outgoing} />}
+          {isAwaitingReply && <NotificationPrompt topic="messages" />}
+        </>
+      }
       onEndReached={onLoadOlder}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -32,8 +32,10 @@ export function MessageRow({ entry, dateLabel }: MessageRowProps): ReactNode {
     return t('messages.read', { time });
   }
 
+  // The title already names the employee, but several people can write for HR.
+  const showsSender = message.fromRole === 'hr' && message.senderId !== viewer.id;
   const captionParts = [
-    message.senderId !== viewer.id && message.senderName,
+    showsSender && message.senderName,
     formatTime(message.sentAt),
     isOutgoing && describeDelivery(),
   ];

@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { TextButton } from '@/components/ui/TextButton';
-import { showError } from '@/hooks/feedback/outcomeFeedback';
 import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 import { useDependencies } from '@/hooks/useDependencies';
 
@@ -21,40 +19,24 @@ export function NotificationPrompt({
   offersSettings = false,
 }: NotificationPromptProps): ReactNode {
   const { t } = useTranslation();
-  const { location } = useDependencies();
-  const { permission, requestPermission } = useNotificationPermission();
-  const subtitle = t(`notifications.prompt.topics.${topic}`);
-
-  if (permission === 'undetermined') {
-    return (
-      <Section>
-        <ListRow
-          leading={<IconTile icon="notifications-outline" tone="primary" />}
-          title={t('notifications.prompt.title')}
-          subtitle={subtitle}
-          trailing={
-            <TextButton
-              variant="bodyStrong"
-              label={t('notifications.prompt.allow')}
-              onPress={requestPermission}
-            />
-          }
-        />
-      </Section>
-    );
-  }
-  if (permission !== 'denied' || !offersSettings) return null;
+  const { openSettings } = useDependencies();
+  const { permission = 'granted', requestPermission } = useNotificationPermission();
+  const isDenied = permission === 'denied';
+  if (permission === 'granted' || (isDenied && !offersSettings)) return null;
   return (
     <Section>
       <ListRow
-        leading={<IconTile icon="notifications-off-outline" tone="warning" />}
-        title={t('notifications.prompt.deniedTitle')}
-        subtitle={subtitle}
-      />
-      <ListRow
-        title={t('notifications.prompt.openSettings')}
+        leading={
+          isDenied ? (
+            <IconTile icon="notifications-off-outline" tone="warning" />
+          ) : (
+            <IconTile icon="notifications-outline" tone="primary" />
+          )
+        }
+        title={t(isDenied ? 'notifications.prompt.openSettings' : 'notifications.prompt.allow')}
         titleColor="primary"
-        onPress={() => void location.openSettings().catch(showError)}
+        subtitle={t(`notifications.prompt.topics.${topic}`)}
+        onPress={isDenied ? () => void openSettings() : requestPermission}
       />
     </Section>
   );

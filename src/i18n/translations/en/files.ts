@@ -22,6 +22,7 @@ export const files = {
     page: 'Page {{pageNumber}} of {{pageCount}}',
     unavailableTitle: 'This file isn’t available',
     unavailableMessage: 'It may have been withdrawn, or meant for someone else.',
+    goBack: 'Go back',
     offlineMessage: 'This file isn’t saved on your phone. It will open when you reconnect.',
     problems: {
       damaged: {

@@ -1,6 +1,7 @@
 export const messages = {
   title: 'Messages',
   hr: 'HR',
+  conversation: 'Conversation',
   messageHr: 'Message HR',
   writeMessage: 'Write a message',
   send: 'Send',
@@ -13,6 +14,11 @@ export const messages = {
   fromHrPreview: 'HR: {{preview}}',
   inactiveEmployee: 'This person is deactivated and can’t read new messages.',
   inbox: 'HR inbox',
+  notSent: {
+    offline: 'You are offline, so this wasn’t sent. Send it again when you reconnect.',
+    reconnected: 'You’re back online. Send your message again.',
+    failed: 'Not sent. {{reason}}',
+  },
   discard: {
     title: 'Leave without sending?',
     message: 'Your message has not been sent, and may be lost.',

@@ -38,15 +38,13 @@ export const notifications = {
     removed: 'Shifts were removed, starting {{startDate, date}}.',
   },
   prompt: {
-    title: 'Turn on notifications',
-    deniedTitle: 'Notifications are off',
-    allow: 'Allow',
-    openSettings: 'Open Settings',
+    allow: 'Turn on notifications',
+    openSettings: 'Turn on notifications in Settings',
     topics: {
       general: 'Hear about decisions, documents and shift changes.',
       requests: 'Know as soon as your request is decided.',
       messages: 'Know when you get a reply.',
-      reminders: 'Needed for reminders.',
+      reminders: 'Get a reminder to clock in and out.',
     },
   },
 };

@@ -24,6 +24,7 @@ export const files: typeof en.files = {
     page: 'Página {{pageNumber}} de {{pageCount}}',
     unavailableTitle: 'Este archivo no está disponible',
     unavailableMessage: 'Puede que se haya retirado o que sea para otra persona.',
+    goBack: 'Volver',
     offlineMessage:
       'Este archivo no está guardado en tu teléfono. Se abrirá al volver la conexión.',
     problems: {

@@ -3,6 +3,7 @@ import type * as en from '../en/messages';
 export const messages: typeof en.messages = {
   title: 'Mensajes',
   hr: 'RR. HH.',
+  conversation: 'Conversación',
   messageHr: 'Escribir a RR. HH.',
   writeMessage: 'Escribir un mensaje',
   send: 'Enviar',
@@ -15,6 +16,11 @@ export const messages: typeof en.messages = {
   fromHrPreview: 'RR. HH.: {{preview}}',
   inactiveEmployee: 'Esta persona está desactivada y no puede leer mensajes nuevos.',
   inbox: 'Buzón de RR. HH.',
+  notSent: {
+    offline: 'No tienes conexión y no se ha enviado. Vuelve a enviarlo cuando la recuperes.',
+    reconnected: 'Ya tienes conexión. Vuelve a enviar tu mensaje.',
+    failed: 'No se ha enviado. {{reason}}',
+  },
   discard: {
     title: '¿Salir sin enviar?',
     message: 'Tu mensaje no se ha enviado y puede perderse.',

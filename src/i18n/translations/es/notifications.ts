@@ -40,15 +40,13 @@ export const notifications: typeof en.notifications = {
     removed: 'Se han quitado turnos a partir del {{startDate, date}}.',
   },
   prompt: {
-    title: 'Activa las notificaciones',
-    deniedTitle: 'Las notificaciones están desactivadas',
-    allow: 'Permitir',
-    openSettings: 'Abrir Ajustes',
+    allow: 'Activar las notificaciones',
+    openSettings: 'Activar las notificaciones en Ajustes',
     topics: {
       general: 'Entérate de respuestas, documentos y cambios de turno.',
       requests: 'Entérate en cuanto respondan a tu solicitud.',
       messages: 'Entérate cuando te respondan.',
-      reminders: 'Sin ellas no te llegarán los recordatorios.',
+      reminders: 'Te recordaremos que fiches la entrada y la salida.',
     },
   },
 };

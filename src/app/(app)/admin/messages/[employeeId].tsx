@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { Conversation } from '@/components/screens/messages/Conversation';
-import { FormLoader } from '@/components/ui/FormLoader';
+import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { useEmployee } from '@/hooks/employees/useEmployee';
 
 export default function EmployeeThreadScreen(): ReactNode {
@@ -14,8 +14,8 @@ export default function EmployeeThreadScreen(): ReactNode {
   const result = useEmployee(employeeId);
   if (!employeeId) return <UnavailableScreen cause="not_found" />;
   return (
-    <FormLoader title={t('messages.title')} result={result}>
+    <ScreenLoader title={t('messages.title')} result={result}>
       {(employee) => <Conversation key={employee.id} employee={employee} />}
-    </FormLoader>
+    </ScreenLoader>
   );
 }
