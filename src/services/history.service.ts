@@ -1,10 +1,7 @@
-import type { Employee } from '@larkshift/domain/employees/employee';
 import type { DateRange } from '@larkshift/domain/time/calendarDates';
 
-import { buildScopeFilters } from './buildScopeFilters';
+import { buildScopeFilters, type EmployeeScope } from './buildScopeFilters';
 import type { RecordQuery } from './recordQuery';
-
-type EmployeeScope = Pick<Employee, 'id' | 'companyId'>;
 
 export function buildWorkDaysQuery(
   employee: EmployeeScope,

@@ -1,14 +1,14 @@
-import type { Employee } from '@larkshift/domain/employees/employee';
 import type { RequestCategory, RequestDraft } from '@larkshift/domain/requests/employeeRequest';
 import { toStoredFields } from '@larkshift/domain/records/storedFields';
 import { type DateRange, getDateMonth } from '@larkshift/domain/time/calendarDates';
 import { ViolationError } from '@larkshift/domain/violations/violation';
 import { FirebaseError } from 'firebase/app';
-import { addDoc, collection, doc, serverTimestamp, updateDoc } from 'firebase/firestore';
+import { doc, serverTimestamp, updateDoc } from 'firebase/firestore';
 
 import type { Backend } from '@/ports/backend';
 
-import { buildScopeFilters } from './buildScopeFilters';
+import { addRateLimitedRecord } from './addRateLimitedRecord';
+import { buildScopeFilters, type EmployeeScope } from './buildScopeFilters';
 import { applyDeadline } from './networkErrors';
 import type { RecordFilter, RecordQuery } from './recordQuery';
 
@@ -16,8 +16,6 @@ export const WRITE_DEADLINE_MS = 10_000;
 
 /** One balance exists per year, and dates span one century. */
 const MAX_BALANCE_COUNT = 100;
-
-type EmployeeScope = Pick<Employee, 'id' | 'companyId'>;
 
 export function buildRequestsQuery(
   employee: EmployeeScope,
@@ -75,11 +73,11 @@ export function buildPayrollPeriodsInRangeQuery(
 
 /** Has no deadline: the SDK keeps the write through a lost connection and commits it later. */
 export async function createRequest(
-  { db }: Backend,
+  backend: Backend,
   owner: EmployeeScope,
   draft: RequestDraft,
 ): Promise<void> {
-  await addDoc(collection(db, 'requests'), {
+  await addRateLimitedRecord(backend, owner.id, 'requests', {
     ...toStoredFields(draft),
     companyId: owner.companyId,
     employeeId: owner.id,

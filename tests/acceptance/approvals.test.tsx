@@ -62,7 +62,7 @@ test('a manager declines with a comment and finds it among the decided', async (
   await screen.findByText('All caught up');
 
   await selectOption('Decided');
-  await pressButton(/^Lucía Moreno, Vacation .*, Declined$/);
+  await pressButton(/^Lucía Moreno, Vacation, .*, Declined$/);
   expect(await screen.findByText('Declined by Marco Bianchi')).toBeOnTheScreen();
   expect(screen.getByText('Stocktaking week')).toBeOnTheScreen();
 });
@@ -148,7 +148,7 @@ test('a manager cannot open a request from outside their team', async () => {
 
   await openAs(otherManager, `/requests/${request.id}`);
 
-  expect(await screen.findByText('This didn’t load')).toBeOnTheScreen();
+  expect(await screen.findByText('This isn’t available')).toBeOnTheScreen();
   expect(screen.queryByText('Lucía Moreno')).toBeNull();
 });
 

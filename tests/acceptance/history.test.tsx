@@ -153,7 +153,14 @@ describe('tapping a day', () => {
 test("does not show an employee a colleague's history", async () => {
   await signInAs(company, employee);
   openPath(`/history?employeeId=${manager.id}`);
-  expect(await screen.findByText('This didn’t load')).toBeOnTheScreen();
+  expect(await screen.findByText('This isn’t available')).toBeOnTheScreen();
+});
+
+test('shows a day with an open session as in progress', async () => {
+  await recordClockDay(employee, buildEvents({ in: '09:00' }, today));
+  await signInAs(company, employee);
+  await pressButton('History');
+  expect(await screen.findByRole('button', { name: /09:00 – now, In progress/ })).toBeOnTheScreen();
 });
 
 test('shows the current month offline after a restart', async () => {

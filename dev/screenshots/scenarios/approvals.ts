@@ -41,7 +41,7 @@ export const scenarios: Scenario[] = [
   { name: 'approvals-decided', ...approvals, prepare: showDecided },
   { name: 'approvals-leave', ...approvals, prepare: buildApprovedLeaveStep() },
   {
-    name: 'approvals-shorten-form-errors',
+    name: 'approvals-shorten',
     ...approvals,
     prepare: buildApprovedLeaveStep('approvals.amend.shorten', 'approvals.amend.shortenConfirm'),
     hasQueryStates: true,

@@ -77,7 +77,7 @@ export const scenarios: Scenario[] = [
     hasQueryStates: true,
   },
   {
-    name: 'requests-adjustment-form-errors',
+    name: 'requests-adjustment',
     ...employees,
     prepare: buildEmployeeRequestsStep('requests.adjustments.add', 'requests.adjustments.save'),
     hasQueryStates: true,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { DayHistoryView } from '@/components/screens/history/DayHistoryView';
-import { FormLoader } from '@/components/ui/FormLoader';
+import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { useViewedEmployee } from '@/hooks/history/useViewedEmployee';
 
 export default function DayScreen(): ReactNode {
@@ -14,8 +14,8 @@ export default function DayScreen(): ReactNode {
   const date = dateSchema.safeParse(useLocalSearchParams().date).data;
   if (!date) return <UnavailableScreen cause="not_found" />;
   return (
-    <FormLoader title={t('history.title')} result={employeeResult}>
+    <ScreenLoader title={t('history.title')} result={employeeResult}>
       {(employee) => <DayHistoryView employee={employee} date={date} />}
-    </FormLoader>
+    </ScreenLoader>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MonthHistoryView } from '@/components/screens/history/MonthHistoryView';
-import { FormLoader } from '@/components/ui/FormLoader';
+import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { useViewedEmployee } from '@/hooks/history/useViewedEmployee';
 import { useToday } from '@/hooks/time/useCurrentTime';
 
@@ -13,8 +13,8 @@ export default function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const month = monthSchema.catch(getDateMonth(useToday())).parse(useLocalSearchParams().month);
   return (
-    <FormLoader title={t('history.title')} result={useViewedEmployee()}>
+    <ScreenLoader title={t('history.title')} result={useViewedEmployee()}>
       {(employee) => <MonthHistoryView employee={employee} initialMonth={month} />}
-    </FormLoader>
+    </ScreenLoader>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestRow } from '@/components/screens/requests/RequestRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { useDecidedRequests } from '@/hooks/approvals/useDecidedRequests';
 import { mapQueryResult } from '@/hooks/queries/queryResult';
+
+import { DecidedRequestRow } from './DecidedRequestRow';
 
 export function DecidedRequestList({ header }: { header: ReactNode }): ReactNode {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function DecidedRequestList({ header }: { header: ReactNode }): ReactNode
     <GroupedList
       result={mapQueryResult(result, (items) => [{ key: 'decided', items }])}
       getKey={({ id }) => id}
-      renderRow={(request) => <RequestRow request={request} showsEmployee />}
+      renderRow={(request) => <DecidedRequestRow request={request} />}
       onEndReached={result.loadMore}
       header={header}
       empty={

@@ -60,5 +60,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   group: { flexDirection: 'row', alignItems: 'center' },
-  times: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xs },
+  times: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
 });

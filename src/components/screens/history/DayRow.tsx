@@ -52,11 +52,18 @@ export function DayRow({ day, timezone, isToday, onPress }: DayRowProps): ReactN
   const title = describeTitle(t, day, useDayTimeFormatter(timezone));
   const details = listDetails(t, day);
   const hasEntries = day.start !== null;
-  const total = hasEntries && formatDuration(day.workedMinutes);
+  // workedMinutes excludes the open interval, so it would understate a day that is in progress.
+  const total = day.hasOpenSession ? t('history.inProgress') : formatDuration(day.workedMinutes);
   const holidayLabel = day.holidayName !== null && t('history.holiday');
   const holidayBadge = holidayLabel && <Badge tone="muted" label={holidayLabel} />;
   const flagLabels = day.flags.map((flag) => t(`history.flags.${flag}`));
-  const labelParts = [formatDate(day.date, 'full'), title, total, ...details, holidayLabel];
+  const labelParts = [
+    formatDate(day.date, 'full'),
+    title,
+    hasEntries && total,
+    ...details,
+    holidayLabel,
+  ];
 
   return (
     <ListRow
@@ -65,7 +72,7 @@ export function DayRow({ day, timezone, isToday, onPress }: DayRowProps): ReactN
       titleColor={hasEntries ? 'text' : 'muted'}
       trailing={
         hasEntries ? (
-          <Text variant="bodyStrong" tabular>
+          <Text variant="bodyStrong" color={day.hasOpenSession ? 'success' : 'text'} tabular>
             {total}
           </Text>
         ) : (

@@ -47,7 +47,7 @@ export function WorkedBarChart({ summary }: { summary: MonthSummary }): ReactNod
       </View>
       <View style={styles.axis}>
         {[1, Math.ceil(dates.length / 2), dates.length].map((dayOfMonth) => (
-          <Text key={dayOfMonth} variant="detail" color="muted" tabular>
+          <Text key={dayOfMonth} variant="detail" color="muted" tabular maxFontSizeMultiplier={1.3}>
             {dayOfMonth}
           </Text>
         ))}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Figure } from '@/components/ui/Figure';
 import { formatDuration, formatSignedDuration } from '@/i18n/formatters';
 import { spacing } from '@/styles/tokens';
+import { useIsLargeText } from '@/styles/useIsLargeText';
 
 type WorkedFiguresProps = Pick<DaySummary, 'workedMinutes' | 'scheduledToDateMinutes'>;
 
@@ -14,13 +15,14 @@ export function WorkedFigures({
   scheduledToDateMinutes,
 }: WorkedFiguresProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const differenceMinutes = workedMinutes - scheduledToDateMinutes;
   return (
-    <View style={styles.figures}>
+    <View style={isLargeText ? styles.stack : styles.row}>
       <Figure value={formatDuration(workedMinutes)} caption={t('history.worked')} />
       {scheduledToDateMinutes > 0 && (
         <Figure
-          align="right"
+          align={isLargeText ? undefined : 'right'}
           color={differenceMinutes < 0 ? 'warning' : 'success'}
           value={formatSignedDuration(differenceMinutes)}
           caption={t('history.againstScheduled', { minutes: scheduledToDateMinutes })}
@@ -31,5 +33,6 @@ export function WorkedFigures({
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  stack: { gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -116,8 +116,8 @@ export function LeaveBalanceCard({
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', gap: spacing.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   // The 44 pt target overlaps the card's gap and padding, so the line keeps the height of its text.
   footer: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.md },
-  total: { flex: 1 },
+  total: { flex: 1, paddingVertical: spacing.md },
 });

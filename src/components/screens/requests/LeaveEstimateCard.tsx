@@ -51,8 +51,9 @@ function ExcludedDays({ preview }: { preview: LeavePreview }): ReactNode {
     .map(({ date, name }) =>
       t('requests.estimate.holiday', { date: formatDate(date, 'long'), name }),
     );
-  if (unnamedCount > 0)
+  if (unnamedCount > 0) {
     sentences.push(t('requests.estimate.moreHolidays', { count: unnamedCount }));
+  }
   if (hasSickDates) sentences.push(t('requests.estimate.sickDates'));
   if (sentences.length === 0) return null;
   return (

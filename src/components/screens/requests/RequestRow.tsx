@@ -10,27 +10,19 @@ import { useRequestSummary } from '@/hooks/requests/useRequestSummary';
 import { CATEGORY_APPEARANCE } from './categoryAppearance';
 import { RequestStatusBadge } from './RequestStatusBadge';
 
-interface RequestRowProps {
-  request: EmployeeRequest;
-  /** For a list of several people's requests. */
-  showsEmployee?: boolean;
-}
-
-export function RequestRow({ request, showsEmployee = false }: RequestRowProps): ReactNode {
+export function RequestRow({ request }: { request: EmployeeRequest }): ReactNode {
   const { t } = useTranslation();
   const openRequest = useOpenRequest();
   const summary = useRequestSummary(request, 'short');
   const category = t(`common.categories.${request.category}`);
-  const title = showsEmployee ? request.employeeName : category;
-  const description = showsEmployee ? `${category} · ${summary}` : summary;
   return (
     <ListRow
       leading={<IconTile {...CATEGORY_APPEARANCE[request.category]} />}
-      title={title}
-      subtitle={showsEmployee ? `${category}\n${summary}` : summary}
+      title={category}
+      subtitle={summary}
       trailing={<RequestStatusBadge status={request.status} />}
       showsChevron={false}
-      accessibilityLabel={[title, description, t(`requests.status.${request.status}`)].join(', ')}
+      accessibilityLabel={[category, summary, t(`requests.status.${request.status}`)].join(', ')}
       onPress={() => openRequest(request)}
     />
   );

@@ -9,6 +9,7 @@ export const history = {
   sessionCount: '{{count}} clock-ins',
   noEnd: 'none',
   openEnd: 'now',
+  inProgress: 'In progress',
   holiday: 'Holiday',
   halfDay: '{{category}}, half day',
   notStarted: 'Not clocked in yet',

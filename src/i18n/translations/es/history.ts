@@ -11,6 +11,7 @@ export const history: typeof en.history = {
   sessionCount: '{{count}} entradas',
   noEnd: 'sin fin',
   openEnd: 'ahora',
+  inProgress: 'En curso',
   holiday: 'Festivo',
   halfDay: '{{category}}, medio día',
   notStarted: 'Aún sin fichar',

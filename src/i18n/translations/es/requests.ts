@@ -89,7 +89,7 @@ export const requests: typeof en.requests = {
     holiday: 'Festivo',
     absences: 'Ausencias',
     holidays: 'Festivos',
-    emptyMonth: 'No hay ausencias ni festivos este mes.',
+    emptyMonth: 'No hay ausencias ni festivos este mes. Toca un día para pedirlo.',
     emptyDay: 'No hay ausencias ni festivos este día.',
     requestDay: 'Pedir días desde el {{date}}',
   },

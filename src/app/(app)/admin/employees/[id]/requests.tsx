@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { EmployeeRequests } from '@/components/screens/requests/EmployeeRequests';
-import { FormLoader } from '@/components/ui/FormLoader';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { useEmployee } from '@/hooks/employees/useEmployee';
 import { useIdParam } from '@/hooks/useIdParam';
 
@@ -14,12 +14,12 @@ export default function EmployeeRequestsScreen(): ReactNode {
   const result = useEmployee(employeeId);
   if (!employeeId) return <UnavailableScreen cause="not_found" />;
   return (
-    <FormLoader title={t('common.tabs.requests')} result={result}>
+    <ScreenLoader title={t('common.tabs.requests')} result={result}>
       {(employee) => (
         <Screen title={employee.fullName}>
           <EmployeeRequests employee={employee} />
         </Screen>
       )}
-    </FormLoader>
+    </ScreenLoader>
   );
 }
