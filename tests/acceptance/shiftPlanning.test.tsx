@@ -64,6 +64,12 @@ test('assigns a weekly night shift and shows the skipped holiday first', async (
   ]);
 });
 
+test('says beside the button that a picker above it has no value', async () => {
+  openPath('/admin/shifts/new');
+  await pressButton('Review');
+  expect(await screen.findByText('Some details above are missing or wrong.')).toBeOnTheScreen();
+});
+
 test('explains a break that is as long as the shift', async () => {
   openAssignForm();
   await enterText('Break (minutes)', '510');
@@ -138,6 +144,7 @@ test('shortens this and the following shifts, and drops the suggested break', as
 
 test('reopens a shift with the times that an edit of its series gave it', async () => {
   await openSeriesShift();
+  await screen.findByRole('button', { name: 'End, 17:30' });
   await pressButton('Cancel');
   await pressButton('Previous week');
   await pressButton(/^Monday 1 March/);

@@ -15,8 +15,9 @@ export function ClockingSettings(): ReactNode {
   const { t } = useTranslation();
   const update = useCallableMutation(updateCompanyContract);
   const company = { ...useSession().company, ...(update.isPending && update.variables.changes) };
+  // mutate would report only the last of two saves that overlap.
   const saveChanges = (changes: CompanyChanges): void =>
-    update.mutate({ changes }, { onError: showError });
+    void update.mutateAsync({ changes }).catch(showError);
 
   return (
     <>

@@ -22,7 +22,7 @@ export function CompanyDocumentList({
   const [employeeId, setEmployeeId] = useState(initialEmployeeId);
   const [type, setType] = useState<DocumentType | null>(null);
   const result = useCompanyDocuments({ employeeId, type });
-  const sections = useDocumentSections(result, { searchText: '', type });
+  const sections = useDocumentSections(result);
   return (
     <GroupedList
       result={sections}

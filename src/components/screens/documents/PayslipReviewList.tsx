@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import type { PayslipReview } from '@/hooks/documents/usePayslipReview';
-import { useFormatters } from '@/hooks/time/useFormatters';
 
 import { groupPayslipEntries } from './groupPayslipEntries';
 import { PayslipRow } from './PayslipRow';
@@ -24,14 +23,13 @@ export function PayslipReviewList({
   header,
 }: PayslipReviewListProps): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const [openEntryId, setOpenEntryId] = useState<number | null>(null);
   const openEntry = entries.find(({ id }) => id === openEntryId);
   const groups = groupPayslipEntries(entries);
   const sections = SECTION_KEYS.map((key) => ({
     key,
     title: t(`documents.payslips.sections.${key}`),
-    detail: formatNumber(groups[key].length),
+    detail: t('documents.payslips.fileCount', { count: groups[key].length }),
     items: groups[key],
   }));
   return (

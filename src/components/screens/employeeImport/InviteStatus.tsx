@@ -22,7 +22,7 @@ export function InviteStatus({ delivery }: { delivery: InviteDelivery }): ReactN
   }
   if (sentCount !== undefined) {
     const message = t('employeeImport.invites.sent', { count: sentCount });
-    return <Banner tone="success" icon="mail-outline" message={message} />;
+    return sentCount > 0 && <Banner tone="success" icon="mail-outline" message={message} />;
   }
   if (unsentCount === 0 && !error) return null;
   return (

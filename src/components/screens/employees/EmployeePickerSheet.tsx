@@ -2,8 +2,9 @@ import type { Employee } from '@larkshift/domain/employees/employee';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { SearchField } from '@/components/ui/SearchField';
+import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import type { EmployeeGroup } from '@/services/employees.service';
 
@@ -15,7 +16,7 @@ interface EmployeePickerSheetProps {
   selectedId?: string | null;
   excludedId?: string;
   onSelect: (employee: Employee) => void;
-  /** Adds a button above the list that chooses nobody. */
+  /** Adds an option above the list that chooses nobody. */
   clearAction?: { label: string; onPress: () => void };
   onClose: () => void;
 }
@@ -36,14 +37,17 @@ export function EmployeePickerSheet({
     <Sheet title={title} onClose={onClose} isGrouped isTall>
       <SearchField label={t('employees.search')} value={searchText} onChange={setSearchText} />
       {clearAction && (
-        <Button
-          label={clearAction.label}
-          variant="tinted"
-          onPress={() => {
-            onClose();
-            clearAction.onPress();
-          }}
-        />
+        <Section>
+          <ChoiceRow
+            role="radio"
+            isSelected={!selectedId}
+            title={clearAction.label}
+            onPress={() => {
+              onClose();
+              clearAction.onPress();
+            }}
+          />
+        </Section>
       )}
       <EmployeeChoiceList
         search={{ searchText, group }}

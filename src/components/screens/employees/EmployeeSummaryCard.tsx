@@ -27,7 +27,7 @@ export function EmployeeSummaryCard({ employee }: { employee: Employee }): React
       <View style={styles.identity}>
         <Avatar fullName={employee.fullName} />
         <View style={styles.texts}>
-          <Text variant="heading" role="heading">
+          <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
             {employee.fullName}
           </Text>
           <Text color="muted">{job || t(`common.roles.${employee.role}`)}</Text>

@@ -52,7 +52,7 @@ export function AssignShiftsForm({ date, employees, centers }: AssignShiftsFormP
     <PlanFormScreen
       title={t('shiftPlanning.assign')}
       submission={submission}
-      isDirty={formState.isDirty}
+      formState={formState}
       onSubmit={form.handleSubmit(submission.submitDraft)}
     >
       <Section>

@@ -43,7 +43,7 @@ export function CopyWeekForm({ date, employees }: CopyWeekFormProps): ReactNode 
     <PlanFormScreen
       title={t('shiftPlanning.copy.title')}
       submission={submission}
-      isDirty={formState.isDirty}
+      formState={formState}
       onSubmit={handleSubmit(submission.submitDraft)}
     >
       <Section footer={t('shiftPlanning.copy.explanation')}>

@@ -18,6 +18,7 @@ import { useShiftForm } from '@/hooks/shiftPlanning/useShiftForm';
 import { useFormatters } from '@/hooks/time/useFormatters';
 import { capitalizeText } from '@/i18n/formatters';
 
+import { FormErrorNotice } from './FormErrorNotice';
 import { ReviewSheet } from './ReviewSheet';
 import { ShiftFields } from './ShiftFields';
 
@@ -48,6 +49,7 @@ export function EditShiftForm({ shift }: { shift: Shift }): ReactNode {
       )}
       isDirty={form.formState.isDirty}
       mutation={change.mutation}
+      footer={<FormErrorNotice errors={form.formState.errors} />}
       isConfirmedInSheet={change.isDeleted || change.hasClashes}
       successMessage={t(
         change.isDeleted ? 'shiftPlanning.edit.deleted' : 'shiftPlanning.edit.saved',

@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/ui/FormScreen';
 import { ProgressStatus } from '@/components/ui/ProgressStatus';
 import type { PlanSubmission, SubmissionProgress } from '@/hooks/shiftPlanning/usePlanSubmission';
 
+import { FormErrorNotice } from './FormErrorNotice';
 import { ReviewSheet } from './ReviewSheet';
 
 interface PlanFormScreenProps {
   title: string;
   submission: PlanSubmission;
-  isDirty: boolean;
+  formState: { isDirty: boolean; errors: FieldErrors };
   onSubmit: () => void;
   children: ReactNode;
 }
@@ -25,7 +27,7 @@ function PlanProgress({ stage, ...counts }: SubmissionProgress): ReactNode {
 export function PlanFormScreen({
   title,
   submission: { review, progress, savedShiftCount, mutation },
-  isDirty,
+  formState: { isDirty, errors },
   onSubmit,
   children,
 }: PlanFormScreenProps): ReactNode {
@@ -40,7 +42,7 @@ export function PlanFormScreen({
       mutation={mutation}
       isConfirmedInSheet
       successMessage={t('shiftPlanning.saved', { count: savedShiftCount })}
-      footer={progress && <PlanProgress {...progress} />}
+      footer={progress ? <PlanProgress {...progress} /> : <FormErrorNotice errors={errors} />}
     >
       {children}
       {review && <ReviewSheet {...review} />}

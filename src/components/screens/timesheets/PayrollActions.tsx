@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/time/useCurrentTime';
 import type { MonthTimesheets } from '@/hooks/timesheets/useMonthTimesheets';
 
@@ -23,11 +22,6 @@ export function PayrollActions({ timesheets }: { timesheets: MonthTimesheets }):
 
   return (
     <>
-      {!hasEnded && (
-        <Text variant="detail" color="muted" align="center">
-          {t('timesheets.close.notEnded')}
-        </Text>
-      )}
       <ButtonRow>
         {status !== 'closing' && (
           <Button
@@ -46,11 +40,11 @@ export function PayrollActions({ timesheets }: { timesheets: MonthTimesheets }):
             onPress={() => setOpenSheet('reopen')}
           />
         )}
-        {status !== 'closed' && (
+        {status !== 'closed' && hasEnded && (
           <Button
             label={t('timesheets.close.action')}
             icon="lock-closed-outline"
-            disabled={!hasRows || !hasEnded || blockerList.data?.blockerCount !== 0}
+            disabled={!hasRows || blockerList.data?.blockerCount !== 0}
             onPress={() => setOpenSheet('close')}
           />
         )}

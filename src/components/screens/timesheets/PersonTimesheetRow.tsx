@@ -12,6 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { formatDuration, formatSignedDuration } from '@/i18n/formatters';
 import type { Tone } from '@/styles/colors';
+import { useIsLargeText } from '@/styles/useIsLargeText';
 
 interface PersonTimesheetRowProps {
   row: TimesheetRow;
@@ -21,6 +22,8 @@ interface PersonTimesheetRowProps {
 
 export function PersonTimesheetRow({ row, month, isBlocked }: PersonTimesheetRowProps): ReactNode {
   const { t } = useTranslation();
+  // At large text sizes ListRow moves its trailing element below the texts.
+  const align = useIsLargeText() ? undefined : 'right';
   const { employeeId, fullName, totals, flaggedDayCount } = row;
   const workedText = formatDuration(totals.workedMinutes);
   const differenceText = formatSignedDuration(totals.differenceMinutes);
@@ -47,18 +50,19 @@ export function PersonTimesheetRow({ row, month, isBlocked }: PersonTimesheetRow
       subtitle={[scheduledText, ...leaveTexts].join('\n')}
       trailing={
         <View>
-          <Text variant="bodyStrong" align="right" tabular maxFontSizeMultiplier={1.4}>
+          <Text variant="bodyStrong" align={align} tabular>
             {workedText}
           </Text>
-          <Text
-            variant="detail"
-            color={totals.differenceMinutes > 0 ? 'success' : 'muted'}
-            align="right"
-            tabular
-            maxFontSizeMultiplier={1.4}
-          >
-            {differenceText}
-          </Text>
+          {totals.differenceMinutes !== 0 && (
+            <Text
+              variant="detail"
+              color={totals.differenceMinutes > 0 ? 'success' : 'muted'}
+              align={align}
+              tabular
+            >
+              {differenceText}
+            </Text>
+          )}
         </View>
       }
       accessibilityLabel={[

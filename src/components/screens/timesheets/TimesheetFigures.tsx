@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/time/useFormatters';
 import { formatDuration } from '@/i18n/formatters';
 import { spacing } from '@/styles/tokens';
+import { useIsLargeText } from '@/styles/useIsLargeText';
 
 /** From this value on, a figure with minutes does not fit beside another. */
 const MIN_ROUNDED_MINUTES = 100 * 60;
@@ -16,6 +17,8 @@ const MIN_ROUNDED_MINUTES = 100 * 60;
 function TimeFigures({ totals }: { totals: TimesheetTotals }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const align = isLargeText ? undefined : 'right';
   const { workedMinutes, scheduledMinutes, differenceMinutes } = totals;
   const formatTotal = (minutes: number): string =>
     minutes < MIN_ROUNDED_MINUTES
@@ -25,21 +28,21 @@ function TimeFigures({ totals }: { totals: TimesheetTotals }): ReactNode {
     minutes === 0 ? formatTotal(0) : `${minutes < 0 ? '−' : '+'}${formatTotal(Math.abs(minutes))}`;
 
   return (
-    <View style={styles.figures}>
+    <View style={isLargeText ? styles.stack : styles.row}>
       <Figure value={formatTotal(workedMinutes)} caption={t('timesheets.totals.worked')} />
       {differenceMinutes === null ? (
         <Figure
           value={formatTotal(scheduledMinutes)}
           caption={t('timesheets.totals.scheduled')}
           color="muted"
-          align="right"
+          align={align}
         />
       ) : (
         <Figure
           value={formatDifference(differenceMinutes)}
           caption={t('timesheets.totals.difference')}
           color={differenceMinutes < 0 ? 'warning' : 'success'}
-          align="right"
+          align={align}
         />
       )}
     </View>
@@ -60,7 +63,7 @@ export function TimesheetFigures({ totals, blockedCount }: TimesheetFiguresProps
   return (
     <>
       <TimeFigures totals={totals} />
-      <View style={styles.readiness}>
+      <View style={styles.stack}>
         <ProgressBar
           total={count}
           segments={[
@@ -77,6 +80,6 @@ export function TimesheetFigures({ totals, blockedCount }: TimesheetFiguresProps
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', gap: spacing.md },
-  readiness: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.md },
+  stack: { gap: spacing.sm },
 });

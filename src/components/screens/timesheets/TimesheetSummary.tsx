@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { MonthStepper } from '@/components/ui/PeriodStepper';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { combineQueryResults } from '@/hooks/queries/queryResult';
+import { useSession } from '@/hooks/session/useSession';
 import { useToday } from '@/hooks/time/useCurrentTime';
 import type { MonthTimesheets } from '@/hooks/timesheets/useMonthTimesheets';
 
@@ -22,6 +23,7 @@ export function TimesheetSummary({
   onChangeMonth,
 }: TimesheetSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const isHr = useSession().employee.role === 'hr';
   const currentMonth = getDateMonth(useToday());
   const { status, data } = combineQueryResults({ totals, blockerList });
   return (
@@ -41,6 +43,9 @@ export function TimesheetSummary({
       )}
       {period.data?.status === 'closing' && (
         <Banner tone="warning" icon="hourglass-outline" message={t('timesheets.closing')} />
+      )}
+      {isHr && month >= currentMonth && (
+        <Banner tone="muted" icon="time-outline" message={t('timesheets.close.notEnded')} />
       )}
     </>
   );

@@ -45,6 +45,8 @@ export const documents = {
     title: 'Upload payslips',
     files: 'Files',
     choose: 'Choose PDFs',
+    fileCount_one: '1 file',
+    fileCount_other: '{{count, number}} files',
     fileSummary_one: '{{count, number}} PDF · {{size}}',
     fileSummary_other: '{{count, number}} PDFs · {{size}}',
     emptyTitle: 'Choose this month’s payslips',
@@ -58,7 +60,7 @@ export const documents = {
     sections: {
       unassigned: 'Choose who these belong to',
       refused: 'Can’t be sent',
-      repeated: 'Check: several files for one person',
+      repeated: 'Several for one person',
       matched: 'Matched',
       sent: 'Sent',
     },

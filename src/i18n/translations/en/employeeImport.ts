@@ -42,7 +42,8 @@ export const employeeImport = {
   done: {
     title_one: '1 person imported',
     title_other: '{{count, number}} people imported',
-    message: 'Each person sets a password from their e-mail, then signs in with the code {{code}}.',
+    message:
+      'Each person sets a password from their invitation, then signs in with the code {{code}}.',
     viewEmployees: 'View employees',
   },
   exit: {

@@ -4,7 +4,7 @@ export const holidays = {
   nextYear: 'Next year',
   wholeCompany: 'Whole company',
   name: 'Name',
-  namePlaceholder: 'New Year’s Day',
+  namePlaceholder: 'Such as “New Year’s Day”',
   date: 'Date',
   scope: 'Applies to',
   recountNotice:

@@ -17,6 +17,7 @@ export const shiftPlanning = {
   repeatWeekly: 'Repeat weekly',
   includeHolidays: 'Include holidays',
   includeLeave: 'Include days of leave',
+  checkFields: 'Some details above are missing or wrong.',
   emptyPeriod: 'Assign shifts for these dates, or look at other ones.',
   saved_one: '{{count, number}} shift saved',
   saved_other: '{{count, number}} shifts saved',

@@ -46,6 +46,8 @@ export const documents: typeof en.documents = {
     title: 'Subir nóminas',
     files: 'Archivos',
     choose: 'Elegir PDF',
+    fileCount_one: '1 archivo',
+    fileCount_other: '{{count, number}} archivos',
     fileSummary_one: '{{count, number}} PDF · {{size}}',
     fileSummary_other: '{{count, number}} PDF · {{size}}',
     emptyTitle: 'Elige las nóminas del mes',
@@ -59,7 +61,7 @@ export const documents: typeof en.documents = {
     sections: {
       unassigned: 'Elige de quién son',
       refused: 'No se pueden enviar',
-      repeated: 'Revisa: varios archivos para una persona',
+      repeated: 'Varios para una persona',
       matched: 'Con destinatario',
       sent: 'Enviadas',
     },

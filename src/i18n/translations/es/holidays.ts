@@ -6,7 +6,7 @@ export const holidays: typeof en.holidays = {
   nextYear: 'Año siguiente',
   wholeCompany: 'Toda la empresa',
   name: 'Nombre',
-  namePlaceholder: 'Año Nuevo',
+  namePlaceholder: 'Por ejemplo, «Año Nuevo»',
   date: 'Fecha',
   scope: 'Se aplica a',
   recountNotice: 'Los permisos que incluyan un festivo se recalculan y se avisa a esas personas.',

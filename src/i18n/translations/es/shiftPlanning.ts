@@ -19,6 +19,7 @@ export const shiftPlanning: typeof en.shiftPlanning = {
   repeatWeekly: 'Repetir cada semana',
   includeHolidays: 'Incluir festivos',
   includeLeave: 'Incluir días de ausencia',
+  checkFields: 'Arriba hay datos que faltan o no son correctos.',
   emptyPeriod: 'Asigna turnos en estas fechas o consulta otras.',
   saved_one: '{{count, number}} turno guardado',
   saved_other: '{{count, number}} turnos guardados',

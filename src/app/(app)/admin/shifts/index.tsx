@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CompanyPlanner } from '@/components/screens/shiftPlanning/CompanyPlanner';
 import { EmployeePlanner } from '@/components/screens/shiftPlanning/EmployeePlanner';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
+import { ScreenLoader } from '@/components/ui/ScreenLoader';
 import { useEmployee } from '@/hooks/employees/useEmployee';
 import { useScheduleParams } from '@/hooks/shifts/useScheduleParams';
 
@@ -14,12 +12,9 @@ export default function ShiftPlanningScreen(): ReactNode {
   const { date, employeeId } = useScheduleParams();
   const result = useEmployee(employeeId);
   if (!employeeId) return <CompanyPlanner />;
-  if (result.data) return <EmployeePlanner employee={result.data} initialDate={date} />;
   return (
-    <Screen title={t('shiftPlanning.title')}>
-      <ScrollContent>
-        <QueryView result={result}>{() => null}</QueryView>
-      </ScrollContent>
-    </Screen>
+    <ScreenLoader title={t('shiftPlanning.title')} result={result}>
+      {(employee) => <EmployeePlanner employee={employee} initialDate={date} />}
+    </ScreenLoader>
   );
 }
