@@ -40,7 +40,7 @@ export const previewEmployeeImportContract = {
     batches: z.array(z.array(importedPersonSchema)),
     /** The rows whose address already belongs to someone in the company. */
     existingCount: z.number().int(),
-    /** The new people whose allowance cell is empty. A workbook's error cell also reads as empty. */
+    /** The new people whose allowance cell is empty. */
     defaultAllowanceCount: z.number().int(),
     problems: z.array(importProblemSchema),
     ignoredColumnNames: z.array(z.string()),

@@ -1,7 +1,5 @@
 import { normalizeSearchText } from '../search/normalizeSearchText';
-
-/** A Date is a workbook cell that the spreadsheet stores as a date. */
-export type ImportCell = string | Date;
+import type { ImportCell } from './importCell';
 
 /** Where a file has several columns for one field, the name that is listed first wins. */
 const COLUMN_NAMES = {

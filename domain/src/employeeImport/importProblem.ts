@@ -8,6 +8,7 @@ export const importProblemSchema = z.object({
     'duplicate_value',
     'email_in_use',
     'employee_no_in_use',
+    'error_value',
     'extra_cells',
     'invalid_allowance',
     'invalid_email',

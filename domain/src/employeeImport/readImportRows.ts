@@ -1,4 +1,5 @@
-import type { ImportCell, ImportField, ImportHeader } from './importColumns';
+import { findCellProblem, getCellText, type ImportCell, toPlainText } from './importCell';
+import type { ImportField, ImportHeader } from './importColumns';
 import type { ImportProblem } from './importProblem';
 
 const MAX_QUOTED_VALUE_LENGTH = 60;
@@ -14,21 +15,11 @@ export interface ImportRow {
   addProblem: (field: ImportField, code: ImportProblem['code'], otherRowNumber?: number) => void;
 }
 
-/** Removes invisible characters, and turns line breaks and no-break spaces into single spaces. */
-function toPlainText(cell: ImportCell | undefined = ''): string {
-  if (typeof cell !== 'string') return cell.toISOString().slice(0, 10);
-  return cell
-    .normalize('NFC')
-    .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
-}
-
 function createImportRow(cells: ImportCell[], rowNumber: number, header: ImportHeader): ImportRow {
   const { columnIndexes, columnNames } = header;
   const problems: ImportProblem[] = [];
   const getText = (field: ImportField): string =>
-    toPlainText(cells[columnIndexes.get(field) ?? -1]);
+    getCellText(cells[columnIndexes.get(field) ?? -1], field);
   const addProblem: ImportRow['addProblem'] = (field, code, otherRowNumber) => {
     const columnName = columnNames[columnIndexes.get(field) ?? -1];
     if (!columnName || problems.some((problem) => problem.columnName === columnName)) return;
@@ -37,7 +28,8 @@ function createImportRow(cells: ImportCell[], rowNumber: number, header: ImportH
   };
 
   for (const [field, index] of columnIndexes) {
-    if (cells[index] instanceof Date) addProblem(field, 'converted_value');
+    const code = findCellProblem(cells[index], field);
+    if (code) addProblem(field, code);
   }
   // An unquoted separator inside a value moves the rest of the row one column to the right.
   const extraText = cells.slice(columnNames.length).map(toPlainText).find(Boolean);

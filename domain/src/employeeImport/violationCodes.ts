@@ -7,4 +7,5 @@ export const EMPLOYEE_IMPORT_VIOLATION_CODES = [
   'import_too_many_rows',
   'import_unclosed_quote',
   'import_unreadable_workbook',
+  'import_workbook_too_large',
 ] as const;

@@ -6,18 +6,14 @@ import pMap from 'p-map';
 
 import { getCollection, listRecords } from '../core/collections';
 import type { CallerContext } from '../core/context';
+import { isUncommittedAccount } from '../employees/commitWithNewAccount';
 import { readImportFile } from './readImportFile';
 
 /** The limit of Auth's getUsers. */
 const EMAILS_PER_LOOKUP = 100;
 const LOOKUP_CONCURRENCY = 4;
 
-/** An interrupted import can leave an unused account without a record, which a retry takes over. */
-async function isAccountInUse({ db }: CallerContext, user: UserRecord): Promise<boolean> {
-  if (user.metadata.lastSignInTime) return true;
-  return (await getCollection(db, 'employees').doc(user.uid).get()).exists;
-}
-
+/** The import takes over an account that an interrupted invite left, so its address is available. */
 async function findUnavailableEmails(
   context: CallerContext,
   emails: string[],
@@ -26,8 +22,8 @@ async function findUnavailableEmails(
   for (let index = 0; index < emails.length; index += EMAILS_PER_LOOKUP) {
     const identifiers = emails.slice(index, index + EMAILS_PER_LOOKUP).map((email) => ({ email }));
     const { users } = await context.auth.getUsers(identifiers);
-    const checkUser = async (user: UserRecord): Promise<void> => {
-      if (user.email && (await isAccountInUse(context, user))) unavailableEmails.add(user.email);
+    const checkUser = async ({ uid, email }: UserRecord): Promise<void> => {
+      if (email && !(await isUncommittedAccount(context, uid))) unavailableEmails.add(email);
     };
     await pMap(users, checkUser, { concurrency: LOOKUP_CONCURRENCY });
   }

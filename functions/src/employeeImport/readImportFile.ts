@@ -1,28 +1,21 @@
 import { MAX_IMPORT_ROW_COUNT } from '@larkshift/domain/employeeImport/contracts';
+import type { ImportCell } from '@larkshift/domain/employeeImport/importCell';
 import {
   findImportHeader,
-  type ImportCell,
   type ImportHeader,
 } from '@larkshift/domain/employeeImport/importColumns';
 import { type ImportRow, readImportRows } from '@larkshift/domain/employeeImport/readImportRows';
 import { ViolationError } from '@larkshift/domain/violations/violation';
 import Papa from 'papaparse';
-import readExcelFile from 'read-excel-file/node';
+
+import { decodeUtf8 } from '../parsing/decodeUtf8';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const CSV_DELIMITERS = [',', ';', '\t', '|'];
 
-function decodeUtf8(content: Buffer): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(content);
-  } catch {
-    throw new ViolationError('import_not_utf8');
-  }
-}
-
 /** Takes the delimiter that yields the most known columns; a title row misleads Papa's own guess. */
 function readCsvTable(content: Buffer): ImportCell[][] {
-  const text = decodeUtf8(content).replace(/\r\n?/g, '\n');
+  const text = decodeUtf8(content, 'import_not_utf8').replace(/\r\n?/g, '\n');
   const { data, errors } = CSV_DELIMITERS.map((delimiter) => {
     const result = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
     return { ...result, columnCount: findImportHeader(result.data)?.columnIndexes.size ?? 0 };
@@ -34,15 +27,10 @@ function readCsvTable(content: Buffer): ImportCell[][] {
 }
 
 async function readWorkbookTable(content: Buffer): Promise<ImportCell[][]> {
-  const sheets = await readExcelFile(content).catch(() => {
-    throw new ViolationError('import_unreadable_workbook');
-  });
-  const employeeSheets = sheets
-    .map(({ sheet, data }) => ({
-      name: sheet,
-      table: data.map((row) => row.map((cell) => (cell instanceof Date ? cell : `${cell ?? ''}`))),
-    }))
-    .filter(({ table }) => findImportHeader(table));
+  // Loaded on first use, which keeps the workbook libraries out of every function's cold start.
+  const { readWorkbookSheets } = await import('./workbook/readWorkbookSheets');
+  const sheets = await readWorkbookSheets(content);
+  const employeeSheets = sheets.filter(({ table }) => findImportHeader(table));
 
   const [employeeSheet, otherSheet] = employeeSheets;
   if (employeeSheet && otherSheet) {

@@ -23,6 +23,11 @@ async function hasEmployeeRecord({ db }: ServerContext, uid: string): Promise<bo
   return (await getCollection(db, 'employees').doc(uid).get()).exists;
 }
 
+/** An invite whose process ended before its commit leaves an account without a record. */
+export async function isUncommittedAccount(context: ServerContext, uid: string): Promise<boolean> {
+  return uid.startsWith(UID_PREFIX) && !(await hasEmployeeRecord(context, uid));
+}
+
 async function createAccount(context: ServerContext, uid: string, email: string): Promise<void> {
   const { auth, now } = context;
   try {
@@ -34,11 +39,9 @@ async function createAccount(context: ServerContext, uid: string, email: string)
 
     const holder = await auth.getUserByEmail(email);
     if (holder.uid === uid) return;
-    // An invite whose process ended before its commit leaves an account without a record.
     const isOrphan =
-      holder.uid.startsWith(UID_PREFIX) &&
       now - Date.parse(holder.metadata.creationTime) > MIN_ORPHAN_AGE_MS &&
-      !(await hasEmployeeRecord(context, holder.uid));
+      (await isUncommittedAccount(context, holder.uid));
     if (!isOrphan) throw new ViolationError('email_in_use', { email });
     await auth.deleteUser(holder.uid);
     await createAccount(context, uid, email);

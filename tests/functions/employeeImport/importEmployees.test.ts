@@ -1,3 +1,4 @@
+import { createTestContext } from '../../../dev/fixtures/context';
 import {
   createRandomId,
   createTestCenter,
@@ -76,6 +77,19 @@ test('reports an address that belongs to another company', async () => {
   const outsider = await createTestEmployee(await createTestCompany());
   const { problems } = await previewFile(`${csv}\nEva Sol;${outsider.email};0100;`);
   expect(problems).toMatchObject([{ code: 'email_in_use', rowNumber: 4, columnName: 'Email' }]);
+});
+
+test('reports an address whose unused account no invite created', async () => {
+  const email = `${createRandomId()}@example.com`;
+  await createTestContext().auth.createUser({ email });
+  const { problems } = await previewFile(`${csv}\nEva Sol;${email};0100;`);
+  expect(problems).toMatchObject([{ code: 'email_in_use', rowNumber: 4 }]);
+});
+
+test('accepts an address whose account an interrupted invite left without a record', async () => {
+  const email = `${createRandomId()}@example.com`;
+  await createTestContext().auth.createUser({ uid: `invite-${createRandomId()}`, email });
+  expect((await previewFile(`${csv}\nEva Sol;${email};0100;`)).problems).toEqual([]);
 });
 
 test.each([

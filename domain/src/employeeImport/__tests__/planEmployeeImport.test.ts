@@ -81,7 +81,10 @@ test.each([
   ['Email', 'taken@example.com', 'email_in_use'],
   ['Employee ID', 'e-2', 'employee_no_in_use'],
   ['Employee ID', '1.23457E+11', 'converted_value'],
-  ['Employee ID', new Date('2027-01-02'), 'converted_value'],
+  ['Employee ID', { type: 'date', text: '2027-01-02' }, 'converted_value'],
+  ['Employee ID', '#N/A', 'error_value'],
+  ['Position', '#¡REF!', 'error_value'],
+  ['Manager', { type: 'number', text: '1.1', value: 1.1 }, 'converted_value'],
   ['Role', 'Cook', 'invalid_role'],
   ['Vacation days', '22.3', 'invalid_allowance'],
   ['Vacation days', '1.500', 'invalid_allowance'],
@@ -95,6 +98,10 @@ test.each([
 ])('reports %s %p as %s', (columnName, value, expectedCode) => {
   const preview = planRecords({ ...ANA, [columnName]: value });
   expect(listProblems(preview)).toEqual([[2, columnName, expectedCode]]);
+});
+
+test('accepts an employee number that starts with a number sign', () => {
+  expect(planRecords({ ...ANA, 'Employee ID': '#0042' }).problems).toEqual([]);
 });
 
 test('plans nobody while any row has a problem', () => {
