@@ -43,6 +43,12 @@ service cloud.firestore {
       return isOwner(record.employeeId) && record.companyId == getCaller().companyId;
     }
 
+    // A trigger sets the field when the caller reaches one of WRITE_LIMITS.
+    function isWithinWriteLimit(blockField) {
+      let blockEndsAt = getCaller().get(blockField, null);
+      return blockEndsAt == null || blockEndsAt <= request.time;
+    }
+
     function hasExactKeys(record, keys) {
       return record.keys().hasAll(keys) && record.keys().hasOnly(keys);
     }
@@ -169,6 +175,7 @@ service cloud.firestore {
       allow read: if isOwnerManagerOrHr(resource.data);
       allow create: if isId(id)
         && isOwnedByCaller(request.resource.data)
+        && isWithinWriteLimit('requestBlockEndsAt')
         && isValidNewRequest(request.resource.data);
       allow update: if isOwner(resource.data.employeeId)
         && resource.data.status == 'pending'
@@ -205,6 +212,7 @@ service cloud.firestore {
       allow read: if isOwnerOrHr(resource.data);
       allow create: if isId(id)
         && canWriteToThread(request.resource.data)
+        && isWithinWriteLimit('messageBlockEndsAt')
         && isValidNewMessage(request.resource.data);
     }
 

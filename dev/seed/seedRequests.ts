@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Decision } from '@larkshift/domain/requests/contracts';
 import type { RequestCategory } from '@larkshift/domain/requests/employeeRequest';
-import { getWorkCalendar } from '@larkshift/domain/requests/leaveRecords';
 import { findNextWorkingDate } from '@larkshift/domain/requests/requestForm';
+import { getWorkCalendar } from '@larkshift/domain/requests/workCalendar';
 import { addDaysToDate, getDateYear, getWeekRange } from '@larkshift/domain/time/calendarDates';
 import { DAY_MS, HOUR_MS } from '@larkshift/domain/time/durations';
 

@@ -1,10 +1,11 @@
 import type { Employee } from '@larkshift/domain/employees/employee';
 import type { AttachmentFields } from '@larkshift/domain/files/storedFile';
 import { getThreadSide } from '@larkshift/domain/messages/threadSides';
-import { addDoc, collection, serverTimestamp } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore';
 
 import type { Backend } from '@/ports/backend';
 
+import { addRateLimitedRecord } from './addRateLimitedRecord';
 import { buildScopeFilters } from './buildScopeFilters';
 import type { RecordQuery } from './recordQuery';
 
@@ -47,12 +48,12 @@ export function buildUnreadThreadsQuery(companyId: string): RecordQuery<'message
  * Resolves with the message's id. It has no deadline: on a stalled connection the SDK keeps the
  * write and commits it later, so reporting a failure would lead to a duplicate.
  */
-export async function sendMessage(
-  { db }: Backend,
+export function sendMessage(
+  backend: Backend,
   sender: Employee,
   fields: AttachmentFields & { employeeId: string; body: string },
 ): Promise<string> {
-  const { id } = await addDoc(collection(db, 'messages'), {
+  return addRateLimitedRecord(backend, sender.id, 'messages', {
     ...fields,
     companyId: sender.companyId,
     senderId: sender.id,
@@ -61,5 +62,4 @@ export async function sendMessage(
     sentAt: serverTimestamp(),
     readAt: null,
   });
-  return id;
 }

@@ -4,11 +4,11 @@ import { handleRequestWrite } from '../../functions/src/requests/handleRequestWr
 import {
   approveRequest,
   buildCorrectionDraft,
-  createTestTeam,
   getInstant,
   readWorkDay,
   recordEvents,
 } from '../support/correctionFixtures';
+import { createTestTeam } from '../support/createTestTeam';
 import { sendClockEvents } from '../support/recordClockDay';
 import { findRecords, readRecord } from '../support/serverRecords';
 

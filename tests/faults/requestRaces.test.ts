@@ -10,12 +10,8 @@ import {
 } from '../../dev/fixtures/requests';
 import { handleRequestWrite } from '../../functions/src/requests/handleRequestWrite';
 import { connectAsEmployee } from '../support/connectAsEmployee';
-import {
-  createLeaveScenario,
-  listNotificationTypes,
-  readBalance,
-  submitDecision,
-} from '../support/leaveScenario';
+import { createTestTeam } from '../support/createTestTeam';
+import { listNotificationTypes, readBalance, submitDecision } from '../support/leaveScenario';
 import { findRecords, readRecord } from '../support/serverRecords';
 
 const MARCH_VACATION = { startDate: '2027-03-15', endDate: '2027-03-16' };
@@ -26,7 +22,7 @@ const TAKEN_BALANCE = { availableDays: 1, takenDays: 2, pendingDays: 0 };
 let hr, manager, employee;
 
 beforeEach(async () => {
-  ({ hr, manager, employee } = await createLeaveScenario({ annualLeaveDays: 3 }));
+  ({ hr, manager, employee } = await createTestTeam({ employeeFields: { annualLeaveDays: 3 } }));
 });
 
 const runTrigger = (requestId) => handleRequestWrite(createTestContext(), requestId);

@@ -14,6 +14,7 @@ import {
   where,
 } from 'firebase/firestore';
 
+import { OWNED_FIELDS } from './newRecords';
 import { createRulesEnvironment, EMPLOYEES } from './rulesEnvironment';
 
 const COMPANY = ['owner', 'colleague', 'manager', 'otherManager', 'demotedManager', 'hr'];
@@ -47,7 +48,6 @@ const READERS = {
   workDays: OWNER_MANAGER_HR,
 };
 
-const OWNED_FIELDS = { companyId: 'harbour', employeeId: 'owner' };
 const RECORD_IDS = { companies: 'harbour', employees: 'owner' };
 
 const getRecordPath = (name) => `${name}/${RECORD_IDS[name] ?? 'record'}`;

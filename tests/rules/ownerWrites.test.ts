@@ -1,5 +1,4 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { NO_ATTACHMENT } from '@larkshift/domain/files/storedFile';
 import {
   addDoc,
   collection,
@@ -10,9 +9,9 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 
+import { NEW_MESSAGE, NEW_REQUEST, OWNED_FIELDS } from './newRecords';
 import { createRulesEnvironment } from './rulesEnvironment';
 
-const OWNED_FIELDS = { companyId: 'harbour', employeeId: 'owner' };
 const PAST_INSTANT = new Date('2026-01-05T09:00Z');
 
 let rules;
@@ -25,21 +24,8 @@ afterAll(() => rules.cleanup());
 
 describe('requests', () => {
   const INTERVAL = { start: PAST_INSTANT, end: PAST_INSTANT };
-  const REQUEST = {
-    ...OWNED_FIELDS,
-    ...NO_ATTACHMENT,
-    category: 'vacation',
-    startDate: '2027-03-22',
-    endDate: '2027-03-26',
-    halfDay: false,
-    note: '',
-    correction: null,
-    status: 'pending',
-    verified: false,
-    createdAt: serverTimestamp(),
-  };
   const createRequest = (db, changes = {}) =>
-    addDoc(collection(db, 'requests'), { ...REQUEST, ...changes });
+    addDoc(collection(db, 'requests'), { ...NEW_REQUEST, ...changes });
   const buildCorrection = (breaks) => ({
     category: 'correction',
     correction: { ...INTERVAL, breaks },
@@ -62,6 +48,7 @@ describe('requests', () => {
   test.each([
     ['an approved status', { status: 'approved' }],
     ['the verified mark', { verified: true }],
+    ["a colleague's employeeId", { employeeId: 'colleague' }],
     ['a day count', { days: 0 }],
     ['a filer', { filedBy: 'hr' }],
     ['another company', { companyId: 'other' }],
@@ -82,20 +69,20 @@ describe('requests', () => {
 
   test('only the owner cancels a pending request', async () => {
     const cancelRequest = async (db) => {
-      await rules.seedDocuments({ 'requests/pending': REQUEST });
+      await rules.seedDocuments({ 'requests/pending': NEW_REQUEST });
       await updateDoc(doc(db, 'requests/pending'), { status: 'cancelled' });
     };
     expect(await rules.listAllowedCallers(cancelRequest)).toEqual(['owner']);
   });
 
   test('nobody approves a request directly', async () => {
-    await rules.seedDocuments({ 'requests/pending': REQUEST });
+    await rules.seedDocuments({ 'requests/pending': NEW_REQUEST });
     const approveRequest = (db) => updateDoc(doc(db, 'requests/pending'), { status: 'approved' });
     expect(await rules.listAllowedCallers(approveRequest)).toEqual([]);
   });
 
   test('the owner cannot change another field while cancelling', async () => {
-    await rules.seedDocuments({ 'requests/pending': REQUEST });
+    await rules.seedDocuments({ 'requests/pending': NEW_REQUEST });
     const reference = doc(rules.databases.owner, 'requests/pending');
     await assertFails(updateDoc(reference, { status: 'cancelled', employeeId: 'colleague' }));
   });
@@ -103,7 +90,7 @@ describe('requests', () => {
   test.each(['approved', 'declined'])(
     'the owner cannot cancel a request that is %s',
     async (status) => {
-      await rules.seedDocuments({ 'requests/decided': { ...REQUEST, status } });
+      await rules.seedDocuments({ 'requests/decided': { ...NEW_REQUEST, status } });
       await assertFails(
         updateDoc(doc(rules.databases.owner, 'requests/decided'), { status: 'cancelled' }),
       );
@@ -114,14 +101,9 @@ describe('requests', () => {
 describe('messages', () => {
   const sendMessage = (caller, changes = {}) =>
     addDoc(collection(rules.databases[caller], 'messages'), {
-      ...OWNED_FIELDS,
-      ...NO_ATTACHMENT,
+      ...NEW_MESSAGE,
       senderId: caller,
       senderName: caller,
-      fromRole: 'employee',
-      body: 'Hello',
-      sentAt: serverTimestamp(),
-      readAt: null,
       ...changes,
     });
 

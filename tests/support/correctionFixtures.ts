@@ -1,7 +1,6 @@
 import { getWorkDayId } from '@larkshift/domain/clock/workDay';
 
 import { createCallerContext } from '../../dev/fixtures/context';
-import { createTestCompany, createTestEmployee } from '../../dev/fixtures/records';
 import { handleDecideRequest } from '../../functions/src/requests/handleDecideRequest';
 import { recordClockDay } from './recordClockDay';
 import { readRecord } from './serverRecords';
@@ -11,12 +10,6 @@ const WORK_DATE = '2026-11-02';
 /** Returns a Madrid time in November 2026, by default on WORK_DATE. */
 export function getInstant(time, dayOfMonth = 2) {
   return Date.parse(`2026-11-${String(dayOfMonth).padStart(2, '0')}T${time}+01:00`);
-}
-
-export async function createTestTeam(companyFields = {}) {
-  const company = await createTestCompany(companyFields);
-  const manager = await createTestEmployee(company, { role: 'manager', fullName: 'Marco Bianchi' });
-  return { company, manager, employee: await createTestEmployee(company, { manager }) };
 }
 
 /** Each event is written "type HH:mm". */

@@ -6,7 +6,6 @@ import {
   createTestCompany,
   createTestEmployee,
   createTestShift,
-  saveRecord,
 } from '../../dev/fixtures/records';
 import { findRecords } from './serverRecords';
 
@@ -51,11 +50,6 @@ export function createDayShift({ company, employee, center }, date, overrides = 
     theoreticalMinutes: 480,
     ...fields,
   });
-}
-
-export function closeMonth(company, month) {
-  const period = { companyId: company.id, month, status: 'closed' };
-  return saveRecord('payrollPeriods', { id: `${company.id}_${month}`, ...period });
 }
 
 export async function findShifts(employee) {

@@ -1,7 +1,5 @@
-import type { ClockEvent } from '../clock/clockEvent';
+import type { TimedEvent } from '../clock/workSessions';
 import type { Correction } from '../requests/employeeRequest';
-
-type TimedEvent = Pick<ClockEvent, 'type' | 'at'>;
 
 /** Returns the clock events that a correction stands for, in time order. */
 export function listCorrectionEvents({ start, end, breaks }: Correction): TimedEvent[] {

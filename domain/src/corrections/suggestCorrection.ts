@@ -1,4 +1,4 @@
-import type { ClockEvent } from '../clock/clockEvent';
+import type { TimedEvent } from '../clock/workSessions';
 import type { Interval } from '../records/fieldSchemas';
 import { type Correction, MAX_CORRECTION_BREAK_COUNT } from '../requests/employeeRequest';
 import type { Shift } from '../shifts/shift';
@@ -9,7 +9,6 @@ const DEFAULT_START_TIME = '09:00';
 const DEFAULT_SPAN_MS = 8 * HOUR_MS;
 export const DEFAULT_BREAK_MINUTES = 30;
 
-type TimedEvent = Pick<ClockEvent, 'type' | 'at'>;
 type PlannedShift = Pick<Shift, 'start' | 'end' | 'theoreticalMinutes'>;
 
 interface RecordedDay {

@@ -14,15 +14,12 @@ function preserveAllowance(
     : [...pastAllowances, { lastYear, days: annualLeaveDays }];
 }
 
-/** The first change on a date records the default center that the earlier dates had. */
-function preserveDefaultCenter(
-  { pastDefaultCenters, defaultCenterId }: Employee,
-  today: string,
-): Employee['pastDefaultCenters'] {
-  const lastDate = addDaysToDate(today, -1);
-  return pastDefaultCenters.some((center) => center.lastDate >= lastDate)
-    ? pastDefaultCenters
-    : [...pastDefaultCenters, { lastDate, centerId: defaultCenterId }];
+/** The first change on a date records the value that the earlier dates had. */
+function appendPastValue<Entry extends { lastDate: string }>(
+  history: Entry[],
+  entry: Entry,
+): Entry[] {
+  return history.some(({ lastDate }) => lastDate >= entry.lastDate) ? history : [...history, entry];
 }
 
 /** Returns the edited record, with the fields that derive from its own details. */
@@ -31,19 +28,19 @@ export function applyEmployeeChanges(
   changes: Partial<EmployeeDetails>,
   today: string,
 ): Employee {
-  const editedEmployee = { ...employee, ...changes };
-  const hasNewAllowance = editedEmployee.annualLeaveDays !== employee.annualLeaveDays;
-  const hasNewCenter = editedEmployee.defaultCenterId !== employee.defaultCenterId;
-  return {
-    ...editedEmployee,
-    ...buildSearchFields(editedEmployee),
-    pastAllowances: hasNewAllowance
-      ? preserveAllowance(employee, getDateYear(today))
-      : employee.pastAllowances,
-    pastDefaultCenters: hasNewCenter
-      ? preserveDefaultCenter(employee, today)
-      : employee.pastDefaultCenters,
-  };
+  const { defaultCenterId: centerId, workWeekdays: weekdays } = employee;
+  const edited = { ...employee, ...changes };
+  const lastDate = addDaysToDate(today, -1);
+  if (edited.annualLeaveDays !== employee.annualLeaveDays) {
+    edited.pastAllowances = preserveAllowance(employee, getDateYear(today));
+  }
+  if (edited.defaultCenterId !== centerId) {
+    edited.pastDefaultCenters = appendPastValue(edited.pastDefaultCenters, { lastDate, centerId });
+  }
+  if (edited.workWeekdays.join() !== weekdays.join()) {
+    edited.pastWorkWeekdays = appendPastValue(edited.pastWorkWeekdays, { lastDate, weekdays });
+  }
+  return { ...edited, ...buildSearchFields(edited) };
 }
 
 /** Leave is counted on the working weekdays, less the holidays of the default center. */

@@ -13,8 +13,11 @@ export function buildInvitedEmployee(
     reportIds: [],
     pastAllowances: [],
     pastDefaultCenters: [],
+    pastWorkWeekdays: [],
     active: true,
     firstSignInAt: null,
     deactivatedAt: null,
+    requestBlockEndsAt: null,
+    messageBlockEndsAt: null,
   };
 }

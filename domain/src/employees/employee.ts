@@ -41,7 +41,14 @@ export const employeeSchema = companyRecordSchema.extend({
   /** Earlier values of annualLeaveDays, oldest first, each with the last year that it covers. */
   pastAllowances: z.array(z.object({ lastYear: z.number().int(), days: z.number() })),
   workWeekdays: z.array(weekdaySchema).min(1).max(7),
+  /** Earlier values of workWeekdays, oldest first, each with the last date that it covers. */
+  pastWorkWeekdays: z
+    .array(z.object({ lastDate: dateSchema, weekdays: z.array(weekdaySchema) }))
+    .default([]),
   active: z.boolean(),
+  /** The security rules deny a new request or message before these instants. See WRITE_LIMITS. */
+  requestBlockEndsAt: instantSchema.nullable().default(null),
+  messageBlockEndsAt: instantSchema.nullable().default(null),
   invitedAt: instantSchema,
   /** Present from an import until the app has sent the person's set-password mail. */
   hasUnsentInvite: z.boolean().optional(),

@@ -1,17 +1,8 @@
-import { type DateRange, getWeekday, listDates } from '../time/calendarDates';
+import { type DateRange, listDates } from '../time/calendarDates';
 import type { EmployeeRequest } from './employeeRequest';
-
-export interface WorkCalendar {
-  /** 1 is Monday and 7 is Sunday. */
-  workWeekdays: readonly number[];
-  holidayDates: readonly string[];
-}
+import { isWorkingDate, type WorkCalendar } from './workCalendar';
 
 export type LeaveCount = Pick<EmployeeRequest, 'halfDay' | 'countedDates' | 'halfCountedDates'>;
-
-export function isWorkingDate(date: string, { workWeekdays, holidayDates }: WorkCalendar): boolean {
-  return workWeekdays.includes(getWeekday(date)) && !holidayDates.includes(date);
-}
 
 export function countLeaveDays(leave: DateRange & WorkCalendar & { halfDay: boolean }): number {
   const dateCount = listDates(leave).filter((date) => isWorkingDate(date, leave)).length;

@@ -6,8 +6,9 @@ import {
 } from './calculateLeaveBalance';
 import { countLeaveDays, type LeaveCount } from './countLeaveDays';
 import { listYears } from './dateRanges';
-import { getWorkCalendar, type LeaveRecords } from './leaveRecords';
+import type { LeaveRecords } from './leaveRecords';
 import { type LeaveDraft, recountLeave } from './recountLeave';
+import { getWorkCalendar, type WorkCalendar } from './workCalendar';
 
 export interface LeaveEstimate extends LeaveDraft, LeaveCount {
   days: number;
@@ -18,9 +19,14 @@ export interface LeaveEstimate extends LeaveDraft, LeaveCount {
 }
 
 /** `leave` must have passed findLeaveRangeViolation and must not be among `records.requests`. */
-export function estimateLeave(records: LeaveRecords, leave: LeaveDraft): LeaveEstimate {
+export function estimateLeave(
+  records: LeaveRecords,
+  leave: LeaveDraft,
+  calendar: WorkCalendar = getWorkCalendar(records),
+): LeaveEstimate {
   const uncountedLeave = { ...leave, countedDates: [], halfCountedDates: [] };
-  const countedLeave = recountLeave(records, uncountedLeave, listDates(leave));
+  const recount = { dates: listDates(leave), calendar, requests: records.requests };
+  const countedLeave = recountLeave(uncountedLeave, recount);
   const chargedYears = leave.category === 'vacation' ? listYears(countedLeave.countedDates) : [];
   const charges = chargedYears.map((year) => {
     // A stored balance lags behind a cancellation, so the booked days come from the requests.
@@ -29,6 +35,6 @@ export function estimateLeave(records: LeaveRecords, leave: LeaveDraft): LeaveEs
     const availableDays = totalDays - takenDays - pendingDays;
     return { year, days: sumLeaveDaysInYear(countedLeave, year), availableDays };
   });
-  const workingDays = countLeaveDays({ ...leave, ...getWorkCalendar(records) });
+  const workingDays = countLeaveDays({ ...leave, ...calendar });
   return { ...countedLeave, hasSickDates: countedLeave.days < workingDays, charges };
 }

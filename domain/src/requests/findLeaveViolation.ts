@@ -2,9 +2,10 @@ import { countDaysBetween, getDateMonth } from '../time/calendarDates';
 import type { Violation } from '../violations/violation';
 import { countLeaveDays } from './countLeaveDays';
 import { haveCommonDate } from './dateRanges';
-import { estimateLeave } from './estimateLeave';
-import { getWorkCalendar, type LeaveRecords } from './leaveRecords';
+import { estimateLeave, type LeaveEstimate } from './estimateLeave';
+import type { LeaveRecords } from './leaveRecords';
 import type { LeaveDraft } from './recountLeave';
+import { getWorkCalendar, type WorkCalendar } from './workCalendar';
 
 const MAX_LEAVE_SPAN_DAYS = 366;
 
@@ -30,9 +31,9 @@ function findClosedMonthViolation(closedMonths: string[], leave: LeaveDraft): Vi
   return month ? { code: 'month_closed', params: { month } } : null;
 }
 
-function findWorkingDayViolation(records: LeaveRecords, leave: LeaveDraft): Violation | null {
+function findWorkingDayViolation(calendar: WorkCalendar, leave: LeaveDraft): Violation | null {
   const needsWorkingDay = leave.category === 'vacation' || leave.halfDay;
-  return needsWorkingDay && countLeaveDays({ ...leave, ...getWorkCalendar(records) }) === 0
+  return needsWorkingDay && countLeaveDays({ ...leave, ...calendar }) === 0
     ? { code: 'no_working_days', params: {} }
     : null;
 }
@@ -47,10 +48,8 @@ function findOverlapViolation({ requests }: LeaveRecords, leave: LeaveDraft): Vi
   return { code: 'leave_overlap', params: { date: startDate } };
 }
 
-function findBalanceViolation(records: LeaveRecords, leave: LeaveDraft): Violation | null {
-  const charge = estimateLeave(records, leave).charges.find(
-    ({ days, availableDays }) => days > availableDays,
-  );
+function findBalanceViolation({ charges }: LeaveEstimate): Violation | null {
+  const charge = charges.find(({ days, availableDays }) => days > availableDays);
   if (!charge) return null;
   const availableDays = Math.max(0, charge.availableDays);
   return { code: 'insufficient_balance', params: { ...charge, availableDays } };
@@ -60,12 +59,13 @@ function findBalanceViolation(records: LeaveRecords, leave: LeaveDraft): Violati
 export function findLeaveViolation(
   records: LeaveRecords & { closedMonths: string[] },
   leave: LeaveDraft,
+  calendar: WorkCalendar = getWorkCalendar(records),
 ): Violation | null {
   return (
     findLeaveRangeViolation(leave) ??
     findClosedMonthViolation(records.closedMonths, leave) ??
-    findWorkingDayViolation(records, leave) ??
+    findWorkingDayViolation(calendar, leave) ??
     findOverlapViolation(records, leave) ??
-    findBalanceViolation(records, leave)
+    findBalanceViolation(estimateLeave(records, leave, calendar))
   );
 }

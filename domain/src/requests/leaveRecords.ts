@@ -1,6 +1,5 @@
 import type { Employee } from '../employees/employee';
-import { filterHolidaysByCenter, type Holiday } from '../holidays/holiday';
-import type { WorkCalendar } from './countLeaveDays';
+import type { Holiday } from '../holidays/holiday';
 import type { EmployeeRequest } from './employeeRequest';
 import type { LeaveBalance } from './leaveBalance';
 
@@ -12,16 +11,4 @@ export interface LeaveRecords {
   balances: LeaveBalance[];
   /** May include the holidays of other centers. */
   holidays: Holiday[];
-}
-
-export function getWorkCalendar({
-  employee,
-  holidays,
-}: Pick<LeaveRecords, 'employee' | 'holidays'>): WorkCalendar {
-  return {
-    workWeekdays: employee.workWeekdays,
-    holidayDates: filterHolidaysByCenter(holidays, employee.defaultCenterId).map(
-      ({ date }) => date,
-    ),
-  };
 }

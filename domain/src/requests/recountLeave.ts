@@ -1,36 +1,30 @@
 import { isDateInRange } from '../time/calendarDates';
-import { isWorkingDate, type LeaveCount, sumLeaveDays } from './countLeaveDays';
+import { type LeaveCount, sumLeaveDays } from './countLeaveDays';
 import type { EmployeeRequest, RequestDraft } from './employeeRequest';
-import { getWorkCalendar, type LeaveRecords } from './leaveRecords';
+import { getSickFraction } from './getSickFraction';
+import { isWorkingDate, type WorkCalendar } from './workCalendar';
 
 export type LeaveDraft = Pick<RequestDraft, 'category' | 'startDate' | 'endDate' | 'halfDay'>;
 
-function getSickFraction(requests: EmployeeRequest[], date: string): number {
-  const sickDays = requests
-    .filter(({ category, status }) => category === 'sick' && status === 'approved')
-    .filter((sickLeave) => isDateInRange(date, sickLeave))
-    .reduce((sum, { halfDay }) => sum + (halfDay ? 0.5 : 1), 0);
-  return Math.min(1, sickDays);
+interface Recount {
+  /** Other dates keep their count. */
+  dates: string[];
+  calendar: WorkCalendar;
+  /** The approved sick leave among them gives back vacation days. */
+  requests: EmployeeRequest[];
 }
 
-/**
- * Counts `dates` again from the working calendar and the approved sick leave. Other dates keep
- * their count, so that a change of weekdays or center does not rewrite the past.
- */
 export function recountLeave<Leave extends LeaveDraft & LeaveCount>(
-  records: LeaveRecords,
   leave: Leave,
-  dates: string[],
+  { dates, calendar, requests }: Recount,
 ): Leave & { days: number } {
-  const calendar = getWorkCalendar(records);
   const isKept = (date: string): boolean => !dates.includes(date);
   const countedDates = leave.countedDates.filter(isKept);
   const halfCountedDates = leave.halfCountedDates.filter(isKept);
 
   for (const date of dates) {
     if (!isDateInRange(date, leave) || !isWorkingDate(date, calendar)) continue;
-    const sickFraction =
-      leave.category === 'vacation' ? getSickFraction(records.requests, date) : 0;
+    const sickFraction = leave.category === 'vacation' ? getSickFraction(requests, date) : 0;
     if (sickFraction < 1) countedDates.push(date);
     if (sickFraction === 0.5) halfCountedDates.push(date);
   }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { addDaysToDate, listDates } from '../time/calendarDates';
-import { isWorkingDate, type WorkCalendar } from './countLeaveDays';
 import { requestDraftSchema } from './employeeRequest';
 import { findDocumentationViolation } from './findDocumentationViolation';
+import { isWorkingDate, type WorkCalendar } from './workCalendar';
 
 const MAX_SEARCHED_DAY_COUNT = 14;
 

@@ -66,6 +66,14 @@ export function getYearRange(year: number): DateRange {
   return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
 }
 
+/** `dates` must not be empty. */
+export function getEnclosingRange(dates: string[]): DateRange {
+  return {
+    startDate: dates.reduce((first, second) => (first < second ? first : second)),
+    endDate: dates.reduce((first, second) => (first > second ? first : second)),
+  };
+}
+
 export function isDateInRange(date: string, { startDate, endDate }: DateRange): boolean {
   return startDate <= date && date <= endDate;
 }

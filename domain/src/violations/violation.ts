@@ -21,6 +21,7 @@ const COMMON_VIOLATION_CODES = [
   'nonexistent_time',
   'not_found',
   'rate_limited',
+  'write_limit_reached',
 ] as const;
 
 /** A broken business rule. The app translates `code`, and interpolates `params`. */

@@ -20,7 +20,6 @@ export async function findCorrectionViolation(
 ): Promise<Violation | null> {
   const { db, now } = context;
   const { companyId, employeeId, startDate: date, correction, createdAt: sentAt } = request;
-  if (request.endDate !== date || request.halfDay) return { code: 'invalid_input', params: {} };
   if (request.note.trim() === '') return { code: 'correction_reason_required', params: {} };
 
   const { startDate, endDate } = getNeighbourRange(date);

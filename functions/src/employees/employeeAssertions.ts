@@ -5,6 +5,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { getCollection, listRecords } from '../core/collections';
 import type { CallerContext } from '../core/context';
+import { isLastHrAdministrator } from './isLastHrAdministrator';
 
 export async function assertEmployeeNoUnused(
   { db }: CallerContext,
@@ -21,15 +22,11 @@ export async function assertEmployeeNoUnused(
 
 /** Call before `employee` is demoted or deactivated. */
 export async function assertNotLastHr(
-  { db }: CallerContext,
+  context: CallerContext,
   transaction: Transaction,
   employee: Employee,
 ): Promise<void> {
-  if (employee.role !== 'hr' || !employee.active) return;
-  const query = getCollection(db, 'employees')
-    .where('companyId', '==', employee.companyId)
-    .where('active', '==', true)
-    .where('role', '==', 'hr')
-    .limit(2);
-  if ((await transaction.get(query)).size < 2) throw new ViolationError('last_hr_administrator');
+  if (await isLastHrAdministrator(context, transaction, employee)) {
+    throw new ViolationError('last_hr_administrator');
+  }
 }

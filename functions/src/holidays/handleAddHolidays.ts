@@ -1,7 +1,7 @@
 import type { addHolidaysContract } from '@larkshift/domain/holidays/contracts';
 import type { Holiday } from '@larkshift/domain/holidays/holiday';
 import { isDateCovered } from '@larkshift/domain/holidays/isDateCovered';
-import type { DateRange } from '@larkshift/domain/time/calendarDates';
+import { getEnclosingRange } from '@larkshift/domain/time/calendarDates';
 import type { z } from 'zod';
 
 import { appendAuditEntry } from '../audit/appendAuditEntry';
@@ -11,13 +11,6 @@ import { prepareShiftRemoval } from '../shifts/prepareShiftRemoval';
 import { assertMonthsOpen } from '../timesheets/closedMonths';
 import { loadHolidayScope } from './loadHolidayScope';
 import { prepareHolidayRecount } from './prepareHolidayRecount';
-
-function getEnclosingRange(dates: string[]): DateRange {
-  return {
-    startDate: dates.reduce((first, date) => (date < first ? date : first)),
-    endDate: dates.reduce((last, date) => (date > last ? date : last)),
-  };
-}
 
 /** Skips each date that is already a holiday, so a retry or a second import adds nothing. */
 export function handleAddHolidays(
@@ -41,7 +34,7 @@ export function handleAddHolidays(
     await assertMonthsOpen(context, transaction, { companyId, dates: changedDates });
     const holidays = [...scope.storedHolidays, ...newHolidays];
     const relatedWrites = await Promise.all([
-      prepareHolidayRecount(context, transaction, { centerId, changedDates, range, holidays }),
+      prepareHolidayRecount(context, transaction, { changedHolidays: newHolidays, holidays }),
       ...(removeShifts ? newHolidays : []).map(({ date, name }) =>
         prepareShiftRemoval(context, transaction, { date, centerId, subjectName: name }),
       ),

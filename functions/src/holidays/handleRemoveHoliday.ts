@@ -18,9 +18,7 @@ export function handleRemoveHoliday(
     const range = { startDate: date, endDate: date };
     const scope = await loadHolidayScope(context, transaction, { centerId, range });
     const writeRecount = await prepareHolidayRecount(context, transaction, {
-      centerId,
-      changedDates: [date],
-      range,
+      changedHolidays: [holiday],
       holidays: scope.storedHolidays.filter(({ id }) => id !== holidayId),
     });
 

@@ -38,12 +38,21 @@ function assertValidDates(component: ICAL.Component): void {
 
 /** ical.js repeats 29 February on 1 March, where RFC 5545 skips the year. */
 function isOverflowedLeapDay({ startDate }: ICAL.Event, start: ICAL.Time): boolean {
-  return startDate.month === 2 && startDate.day === 29 && start.month === 3 && start.day === 1;
+  const startsOnLeapDay = startDate.month === 2 && startDate.day === 29;
+  const isFirstOfMarch = start.month === 3 && start.day === 1;
+  return startsOnLeapDay && isFirstOfMarch && !ICAL.Time.isLeapYear(start.year);
+}
+
+function isStartExcluded({ component, startDate }: ICAL.Event): boolean {
+  return component
+    .getAllProperties('exdate')
+    .flatMap((property) => property.getValues())
+    .some((excludedTime) => startDate.compare(excludedTime) === 0);
 }
 
 function* iterateStarts(event: ICAL.Event, lastYear: number): Generator<ICAL.Time> {
   // Without an RRULE, the iterator of ical.js omits DTSTART from an event that has an RDATE.
-  if (!event.component.hasProperty('rrule')) yield event.startDate;
+  if (!event.component.hasProperty('rrule') && !isStartExcluded(event)) yield event.startDate;
   if (!event.isRecurring()) return;
   const iterator = event.iterator();
   for (let value = iterator.next(); value; value = iterator.next()) {

@@ -2,9 +2,10 @@ import type { Holiday } from '@larkshift/domain/holidays/holiday';
 import type { DateRange } from '@larkshift/domain/time/calendarDates';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { getCollection, listRecords } from '../core/collections';
+import { listRecords } from '../core/collections';
 import type { CallerContext } from '../core/context';
 import { loadCompanyRecord } from '../core/loadRecords';
+import { buildHolidaysQuery } from './buildHolidaysQuery';
 
 interface HolidayScope {
   /** The holidays of the company and of all its centers. */
@@ -20,10 +21,7 @@ export async function loadHolidayScope(
   { centerId, range }: { centerId: string | null; range: DateRange },
 ): Promise<HolidayScope> {
   const center = centerId ? await loadCompanyRecord(context, 'centers', centerId) : null;
-  const query = getCollection(context.db, 'holidays')
-    .where('companyId', '==', context.caller.companyId)
-    .where('date', '>=', range.startDate)
-    .where('date', '<=', range.endDate);
+  const query = buildHolidaysQuery(context.db, context.caller.companyId, range);
   return {
     storedHolidays: listRecords(await transaction.get(query)),
     centerValues: center ? { centerName: center.name } : {},

@@ -1,19 +1,15 @@
-import { runInNewContext } from 'node:vm';
-
 import type { HolidayEntry } from '@larkshift/domain/holidays/contracts';
-import { MAX_NAME_LENGTH } from '@larkshift/domain/records/fieldSchemas';
 import { type DateRange, getYearRange, listDates } from '@larkshift/domain/time/calendarDates';
 import { SECOND_MS } from '@larkshift/domain/time/durations';
 import { getLocalDate } from '@larkshift/domain/time/wallClock';
 import { ViolationError } from '@larkshift/domain/violations/violation';
 import ICAL from 'ical.js';
 
+import { isTimeoutError, runWithTimeout } from '../parsing/runWithTimeout';
 import { listCalendarOccurrences, type Occurrence } from './listCalendarOccurrences';
+import { toHolidayName } from './toHolidayName';
 
 const PARSE_TIMEOUT_MS = 4 * SECOND_MS;
-
-/** HR can rename the holiday after the import. */
-const MISSING_NAME = '—';
 
 interface CalendarInput {
   text: string;
@@ -42,10 +38,10 @@ function getOccurrenceRange({ start, end }: Occurrence, timezone: string): DateR
 function listHolidays({ text, year, timezone = 'UTC' }: CalendarInput): HolidayEntry[] {
   const yearRange = getYearRange(year);
   const holidays = new Map<string, HolidayEntry>();
-  for (const occurrence of listCalendarOccurrences(normalizeLines(text), year)) {
+  // A UTC time on the next 1 January can fall on 31 December in `timezone`.
+  for (const occurrence of listCalendarOccurrences(normalizeLines(text), year + 1)) {
     const { startDate, endDate } = getOccurrenceRange(occurrence, timezone);
-    const summary = (occurrence.event.summary ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim();
-    const name = summary.slice(0, MAX_NAME_LENGTH) || MISSING_NAME;
+    const name = toHolidayName(occurrence.event.summary ?? '');
     const dates = listDates({
       startDate: startDate > yearRange.startDate ? startDate : yearRange.startDate,
       endDate: endDate < yearRange.endDate ? endDate : yearRange.endDate,
@@ -55,17 +51,12 @@ function listHolidays({ text, year, timezone = 'UTC' }: CalendarInput): HolidayE
   return [...holidays.values()].sort((first, second) => first.date.localeCompare(second.date));
 }
 
-function isTimeoutError(error: unknown): boolean {
-  return Object(error).code === 'ERR_SCRIPT_EXECUTION_TIMEOUT';
-}
-
 /** Returns one entry per date and event of `year`, in date order. */
 export function parseHolidayCalendar(input: CalendarInput): HolidayEntry[] {
   try {
     // One step of ical.js never returns for a rule that no date satisfies, such as every
-    // 30 February. Only the timeout of node:vm can interrupt synchronous code.
-    const scope = { parseCalendar: () => listHolidays(input) };
-    return runInNewContext('parseCalendar()', scope, { timeout: PARSE_TIMEOUT_MS });
+    // 30 February.
+    return runWithTimeout(() => listHolidays(input), PARSE_TIMEOUT_MS);
   } catch (error) {
     if (error instanceof ViolationError) throw error;
     if (isTimeoutError(error)) throw new ViolationError('calendar_too_complex');

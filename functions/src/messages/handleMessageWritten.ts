@@ -6,9 +6,9 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { getCollection, listRecords } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { buildActiveHrQuery } from '../employees/buildActiveHrQuery';
+import { enforceWriteLimit } from '../employees/enforceWriteLimit';
 import { loadThreadSummary } from './loadThreadSummary';
-
-const MAX_RECIPIENT_COUNT = 100;
 
 /** The sender chooses messageId, so it is hashed to keep the result within an id's length. */
 function getNotificationId(messageId: string, recipientId: string): string {
@@ -21,13 +21,7 @@ async function loadRecipients(
   employee: Employee,
 ): Promise<Employee[]> {
   if (message.fromRole === 'hr') return employee.active ? [employee] : [];
-  const administrators = await getCollection(db, 'employees')
-    .where('companyId', '==', employee.companyId)
-    .where('role', '==', 'hr')
-    .where('active', '==', true)
-    .limit(MAX_RECIPIENT_COUNT)
-    .get();
-  return listRecords(administrators);
+  return listRecords(await buildActiveHrQuery(db, employee.companyId).get());
 }
 
 async function findUnnotifiedIds(
@@ -45,16 +39,17 @@ async function findUnnotifiedIds(
   return recipientIds.filter((_, index) => !snapshots[index]?.exists);
 }
 
-/** Recomputes the thread's summary, and notifies each recipient of the message once. */
+/** Recomputes the thread's summary, notifies each recipient once, and limits the sender's rate. */
 export async function handleMessageWritten(
-  { db, pushSender, now }: ServerContext,
+  context: ServerContext,
   messageId: string,
 ): Promise<void> {
+  const { db, pushSender, now } = context;
   const message = (await getCollection(db, 'messages').doc(messageId).get()).data();
   // markMessagesRead writes readAt together with a summary that includes this message.
   if (!message || message.readAt !== null) return;
 
-  const { companyId, employeeId, senderName } = message;
+  const { companyId, employeeId, senderId, senderName } = message;
   const employee = (await getCollection(db, 'employees').doc(employeeId).get()).data();
   if (!employee) return;
   const recipients = await loadRecipients(db, message, employee);
@@ -74,4 +69,5 @@ export async function handleMessageWritten(
       });
     }
   });
+  await enforceWriteLimit(context, 'messages', { companyId, authorId: senderId });
 }

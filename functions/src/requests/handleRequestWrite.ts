@@ -3,6 +3,7 @@ import { listDates } from '@larkshift/domain/time/calendarDates';
 
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { enforceWriteLimit } from '../employees/enforceWriteLimit';
 import { loadLeaveRecords } from './loadLeaveRecords';
 import { isAwaitingVerification, verifyRequest } from './verifyRequest';
 import { writeLeaveChange } from './writeLeaveChange';
@@ -28,4 +29,8 @@ export async function handleRequestWrite(context: ServerContext, requestId: stri
   if (!request) return;
   if (isAwaitingVerification(request)) await verifyRequest(context, request);
   else if (isLeaveCancelledByOwner(request)) await recalculateBalances(context, request);
+
+  // A new request that its owner has already cancelled also counts towards the limit.
+  const { companyId, employeeId: authorId, verified } = request;
+  if (!verified) await enforceWriteLimit(context, 'requests', { companyId, authorId });
 }

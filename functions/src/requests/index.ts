@@ -9,12 +9,13 @@ import {
 
 import { createCallable } from '../core/createCallable';
 import { createTrigger } from '../core/createTrigger';
-import { handleRevokeLeave, handleShortenLeave } from './amendLeave';
 import { handleAdjustLeaveBalance } from './handleAdjustLeaveBalance';
 import { handleDecideRequest } from './handleDecideRequest';
 import { handleDecideRequests } from './handleDecideRequests';
 import { handleFileRequest } from './handleFileRequest';
 import { handleRequestWrite } from './handleRequestWrite';
+import { handleRevokeLeave } from './handleRevokeLeave';
+import { handleShortenLeave } from './handleShortenLeave';
 
 export const onRequestWritten = createTrigger('requests', handleRequestWrite);
 

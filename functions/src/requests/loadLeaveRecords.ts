@@ -3,24 +3,23 @@ import { expandToWholeYears, listYears } from '@larkshift/domain/requests/dateRa
 import { type EmployeeRequest, isActiveLeave } from '@larkshift/domain/requests/employeeRequest';
 import { getLeaveBalanceId, type LeaveBalance } from '@larkshift/domain/requests/leaveBalance';
 import type { LeaveRecords } from '@larkshift/domain/requests/leaveRecords';
-import type { DateRange } from '@larkshift/domain/time/calendarDates';
+import { type DateRange, getEnclosingRange } from '@larkshift/domain/time/calendarDates';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { getCollection, listRecords } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { buildHolidaysQuery } from '../holidays/buildHolidaysQuery';
+import { buildRequestsInRangeQuery } from './buildRequestsInRangeQuery';
 
 export async function loadActiveLeave(
   { db }: ServerContext,
   transaction: Transaction,
   employee: Employee,
-  { startDate, endDate }: DateRange,
+  range: DateRange,
 ): Promise<EmployeeRequest[]> {
-  const query = getCollection(db, 'requests')
-    .where('companyId', '==', employee.companyId)
-    .where('employeeId', '==', employee.id)
-    .where('endDate', '>=', startDate)
-    .where('startDate', '<=', endDate);
-  return listRecords(await transaction.get(query)).filter(isActiveLeave);
+  const query = buildRequestsInRangeQuery(db, employee.companyId, range);
+  const snapshot = await transaction.get(query.where('employeeId', '==', employee.id));
+  return listRecords(snapshot).filter(isActiveLeave);
 }
 
 /** Returns an empty balance for a year that has no record yet. */
@@ -36,23 +35,17 @@ export async function loadLeaveBalance(
   return balance ?? { id, companyId, employeeId, year, ...emptyTotals };
 }
 
-/** `dates` must be in ascending order and not empty. */
+/** `dates` must not be empty. */
 export async function loadLeaveRecords(
   context: ServerContext,
   transaction: Transaction,
   employee: Employee,
   dates: string[],
 ): Promise<LeaveRecords> {
-  const [startDate] = dates;
-  const endDate = dates.at(-1);
-  if (!startDate || !endDate) throw new RangeError('dates is empty');
-
-  const holidaysQuery = getCollection(context.db, 'holidays')
-    .where('companyId', '==', employee.companyId)
-    .where('date', '>=', startDate)
-    .where('date', '<=', endDate);
+  const range = getEnclosingRange(dates);
+  const holidaysQuery = buildHolidaysQuery(context.db, employee.companyId, range);
   const [requests, holidays, balances] = await Promise.all([
-    loadActiveLeave(context, transaction, employee, expandToWholeYears({ startDate, endDate })),
+    loadActiveLeave(context, transaction, employee, expandToWholeYears(range)),
     transaction.get(holidaysQuery).then(listRecords),
     Promise.all(
       listYears(dates).map((year) => loadLeaveBalance(context, transaction, employee, year)),

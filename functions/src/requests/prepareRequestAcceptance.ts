@@ -5,6 +5,7 @@ import {
   findLeaveRangeViolation,
   findLeaveViolation,
 } from '@larkshift/domain/requests/findLeaveViolation';
+import { getWorkCalendar } from '@larkshift/domain/requests/workCalendar';
 import { listDates } from '@larkshift/domain/time/calendarDates';
 import { assertNoViolation } from '@larkshift/domain/violations/assertNoViolation';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -40,7 +41,8 @@ async function prepareLeaveAcceptance(
     findClosedMonths(context, transaction, { companyId: owner.companyId, dates }),
   ]);
   const requests = records.requests.filter(({ status }) => isNew || status === 'approved');
-  assertNoViolation(findLeaveViolation({ ...records, requests, closedMonths }, request));
+  const calendar = getWorkCalendar(records);
+  assertNoViolation(findLeaveViolation({ ...records, requests, closedMonths }, request, calendar));
   return () => writeLeaveChange(context, transaction, { records, dates, changedRequest: request });
 }
 

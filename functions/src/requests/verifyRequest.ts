@@ -8,7 +8,7 @@ import { error as logError } from 'firebase-functions/logger';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { loadCompany } from '../core/loadRecords';
-import { loadApproversToNotify } from './approvers';
+import { loadApproversToNotify } from './loadApproversToNotify';
 import { prepareRequestAcceptance } from './prepareRequestAcceptance';
 import { sendRequestNotification } from './sendRequestNotification';
 

@@ -4,6 +4,7 @@ import { sumVacationDays } from '@larkshift/domain/requests/calculateLeaveBalanc
 import { type EmployeeRequest, isActiveLeave } from '@larkshift/domain/requests/employeeRequest';
 import type { LeaveRecords } from '@larkshift/domain/requests/leaveRecords';
 import { recountLeave } from '@larkshift/domain/requests/recountLeave';
+import { getWorkCalendar } from '@larkshift/domain/requests/workCalendar';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { getCollection } from '../core/collections';
@@ -15,7 +16,7 @@ interface LeaveChange {
   records: LeaveRecords;
   /** The dates to count again. */
   dates: string[];
-  /** The new state of a request, to store together with its effects. */
+  /** The new state of a request. Omit it when the employee's calendar has changed. */
   changedRequest?: EmployeeRequest;
 }
 
@@ -27,22 +28,24 @@ export function writeLeaveChange(
 ): void {
   const otherRequests = records.requests.filter(({ id }) => id !== changedRequest?.id);
   const requests = changedRequest ? [...otherRequests, changedRequest] : otherRequests;
-  const nextRecords = { ...records, requests: requests.filter(isActiveLeave) };
-  // A recount applies the current weekdays, and only decided sick leave affects other requests.
-  const recountsOtherRequests =
-    !changedRequest || (changedRequest.category === 'sick' && changedRequest.status !== 'pending');
+  // Only a change of holidays, weekdays or center decides again whether a date is a working date.
+  const { employee, holidays } = records;
+  const calendar = getWorkCalendar(changedRequest ? records : { employee, holidays });
+  const recount = { dates, calendar, requests: requests.filter(isActiveLeave) };
 
   const recountedRequests = requests.map((request) => {
-    const needsRecount =
-      isActiveLeave(request) && (request === changedRequest || recountsOtherRequests);
-    const recounted = needsRecount ? recountLeave(nextRecords, request, dates) : request;
+    // A changed request affects no other, except that sick leave gives back vacation days.
+    const isAffected =
+      !changedRequest || request === changedRequest || request.category === 'vacation';
+    const recounted =
+      isAffected && isActiveLeave(request) ? recountLeave(request, recount) : request;
     const { id: requestId, category, days } = recounted;
     if (request === changedRequest || !isDeepStrictEqual(request, recounted)) {
       transaction.set(getCollection(context.db, 'requests').doc(requestId), recounted);
     }
     if (request !== changedRequest && days !== request.days) {
       const content = { type: 'leave_recounted', requestId, category, days } as const;
-      sendRequestNotification(context, transaction, records.employee, content);
+      sendRequestNotification(context, transaction, employee, content);
     }
     return recounted;
   });

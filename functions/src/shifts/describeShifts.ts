@@ -1,8 +1,7 @@
 import type { AuditValues } from '@larkshift/domain/audit/auditEntry';
 import type { Shift } from '@larkshift/domain/shifts/shift';
 import { getShiftDetails } from '@larkshift/domain/shifts/shiftDetails';
-
-import { getEnclosingRange } from './loadSchedule';
+import { getEnclosingRange } from '@larkshift/domain/time/calendarDates';
 
 /** The number and the dates of `shifts`, which must not be empty, for an audit entry. */
 export function describeShiftDates(shifts: Shift[]): AuditValues {

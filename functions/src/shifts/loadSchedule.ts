@@ -9,20 +9,14 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { getCollection, listRecords } from '../core/collections';
 import type { CallerContext } from '../core/context';
 import { loadCompanyRecord } from '../core/loadRecords';
+import { buildHolidaysQuery } from '../holidays/buildHolidaysQuery';
+import { buildRequestsInRangeQuery } from '../requests/buildRequestsInRangeQuery';
 
 /** One day for a night shift, and one for dates stored before a change of timezone. */
 const OVERLAP_MARGIN_DAY_COUNT = 2;
 
 interface EmployeeDates extends DateRange {
   employeeId: string;
-}
-
-/** `dates` must not be empty. */
-export function getEnclosingRange(dates: string[]): DateRange {
-  return {
-    startDate: dates.reduce((first, second) => (first < second ? first : second)),
-    endDate: dates.reduce((first, second) => (first > second ? first : second)),
-  };
 }
 
 export async function loadShifts(
@@ -69,23 +63,15 @@ export async function loadSelectedShifts(
 
 export async function loadRequests(
   { db, caller }: CallerContext,
-  { employeeId, startDate, endDate }: EmployeeDates,
+  { employeeId, ...range }: EmployeeDates,
 ): Promise<EmployeeRequest[]> {
-  const query = getCollection(db, 'requests')
-    .where('companyId', '==', caller.companyId)
-    .where('employeeId', '==', employeeId)
-    .where('endDate', '>=', startDate)
-    .where('startDate', '<=', endDate);
-  return listRecords(await query.get());
+  const query = buildRequestsInRangeQuery(db, caller.companyId, range);
+  return listRecords(await query.where('employeeId', '==', employeeId).get());
 }
 
 export async function loadHolidays(
   { db, caller }: CallerContext,
-  { startDate, endDate }: DateRange,
+  range: DateRange,
 ): Promise<Holiday[]> {
-  const query = getCollection(db, 'holidays')
-    .where('companyId', '==', caller.companyId)
-    .where('date', '>=', startDate)
-    .where('date', '<=', endDate);
-  return listRecords(await query.get());
+  return listRecords(await buildHolidaysQuery(db, caller.companyId, range).get());
 }

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { AuditValues } from '@larkshift/domain/audit/auditEntry';
 import type { Employee } from '@larkshift/domain/employees/employee';
 import type { ShiftEdit } from '@larkshift/domain/shifts/contracts';
@@ -5,23 +7,22 @@ import { type Clash, resolveClashes } from '@larkshift/domain/shifts/resolveClas
 import type { Shift } from '@larkshift/domain/shifts/shift';
 import { findPatternViolation } from '@larkshift/domain/shifts/shiftPattern';
 import { buildShiftSlot } from '@larkshift/domain/shifts/shiftSlot';
+import { getEnclosingRange } from '@larkshift/domain/time/calendarDates';
 import { assertNoViolation } from '@larkshift/domain/violations/assertNoViolation';
 import { ViolationError } from '@larkshift/domain/violations/violation';
 import type { Transaction } from 'firebase-admin/firestore';
-import { isDeepStrictEqual } from 'node:util';
 
 import type { CallerContext } from '../core/context';
 import { loadCompany, loadCompanyRecord } from '../core/loadRecords';
 import { assertMonthsOpen } from '../timesheets/closedMonths';
 import { describeShiftDates, describeShiftDetails } from './describeShifts';
 import {
-  getEnclosingRange,
   loadHolidays,
   loadOverlapCandidates,
   loadRequests,
   loadSelectedShifts,
 } from './loadSchedule';
-import { assertCenterInUse } from './prepareShiftPlan';
+import { assertNotArchived } from './prepareShiftPlan';
 
 interface EditPlan {
   employee: Employee;
@@ -33,7 +34,7 @@ interface EditPlan {
 }
 
 /** Refuses an overlap. Holidays and leave are only reported, since the shifts exist already. */
-async function checkClashes(
+async function loadClashes(
   context: CallerContext,
   transaction: Transaction,
   employeeId: string,
@@ -74,7 +75,7 @@ export async function planShiftEdit(
     loadCompanyRecord(context, 'centers', shift.centerId),
     loadCompanyRecord(context, 'centers', details.centerId),
   ]);
-  if (center.id !== previousCenter.id) assertCenterInUse(center);
+  if (center.id !== previousCenter.id) assertNotArchived(center);
   const pattern = { type: 'pattern', startDate: date, details, repeat: null } as const;
   assertNoViolation(findPatternViolation(pattern, timezone));
 
@@ -92,7 +93,7 @@ export async function planShiftEdit(
     changedShifts: editedShifts.filter(
       (editedShift, index) => !isDeepStrictEqual(editedShift, selectedShifts[index]),
     ),
-    clashes: await checkClashes(context, transaction, employee.id, editedShifts),
+    clashes: await loadClashes(context, transaction, employee.id, editedShifts),
     before: {
       ...describeShiftDates(selectedShifts),
       ...describeShiftDetails(shift, previousCenter.name, timezone),

@@ -5,14 +5,14 @@ import type { ShiftPlan } from '@larkshift/domain/shifts/contracts';
 import { findPatternViolation, listPatternDates } from '@larkshift/domain/shifts/shiftPattern';
 import { buildShiftSlot, type ShiftSlot } from '@larkshift/domain/shifts/shiftSlot';
 import { findCopyViolation, getSevenDayRange } from '@larkshift/domain/shifts/weekCopy';
-import { type DateRange, listDates } from '@larkshift/domain/time/calendarDates';
+import { type DateRange, getEnclosingRange, listDates } from '@larkshift/domain/time/calendarDates';
 import { assertNoViolation } from '@larkshift/domain/violations/assertNoViolation';
 import { ViolationError } from '@larkshift/domain/violations/violation';
 
 import { getCollection, listRecords } from '../core/collections';
 import type { CallerContext } from '../core/context';
 import { loadCompany, loadCompanyRecord } from '../core/loadRecords';
-import { getEnclosingRange, loadHolidays } from './loadSchedule';
+import { loadHolidays } from './loadSchedule';
 
 /** A valid plan, with the data that is the same for each of its employees. */
 export interface PreparedPlan extends ShiftPlan {
@@ -31,7 +31,7 @@ export function assertEmployeeActive({ active, fullName }: Employee): void {
   if (!active) throw new ViolationError('shift_employee_inactive', { name: fullName });
 }
 
-export function assertCenterInUse({ archived, name }: Center): void {
+export function assertNotArchived({ archived, name }: Center): void {
   if (archived) throw new ViolationError('archived_center_chosen', { name });
 }
 
@@ -41,7 +41,7 @@ async function loadCenters(context: CallerContext, { source }: ShiftPlan): Promi
     return listRecords(await centers.where('companyId', '==', context.caller.companyId).get());
   }
   const center = await loadCompanyRecord(context, 'centers', source.details.centerId);
-  assertCenterInUse(center);
+  assertNotArchived(center);
   return [center];
 }
 

@@ -3,7 +3,6 @@ import {
   createRandomId,
   createTestActivity,
   createTestCenter,
-  createTestEmployee,
   createTestShift,
 } from '../../../dev/fixtures/records';
 import {
@@ -15,22 +14,22 @@ import { handleFileRequest } from '../../../functions/src/requests/handleFileReq
 import {
   approveRequest,
   buildCorrectionDraft,
-  createTestTeam,
   getInstant,
   readWorkDay,
   recordEvents,
 } from '../../support/correctionFixtures';
+import { createTestTeam } from '../../support/createTestTeam';
 import { recordClockDay, sendClockEvents } from '../../support/recordClockDay';
 import { findRecords, readRecord } from '../../support/serverRecords';
 
 const NEXT_MORNING = getInstant('08:00', 3);
 
-let company;
-let manager;
-let employee;
+let company, hr, manager, employee;
 
 beforeEach(async () => {
-  ({ company, manager, employee } = await createTestTeam({ allocateByCenter: true }));
+  ({ company, hr, manager, employee } = await createTestTeam({
+    companyFields: { allocateByCenter: true },
+  }));
 });
 
 function approveCorrection(draft, now = NEXT_MORNING) {
@@ -73,7 +72,9 @@ describe('a second correction of the same date', () => {
   });
 
   test('keeps all three versions', async () => {
-    const clockOuts = (await findEvents({ type: 'out' })).sort((a, b) => a.at - b.at);
+    const clockOuts = (await findEvents({ type: 'out' })).sort(
+      (first, second) => first.at - second.at,
+    );
     expect(clockOuts).toMatchObject([
       { source: 'device', requestId: null, supersededBy: firstRequest.id },
       { source: 'correction', requestId: firstRequest.id, supersededBy: secondRequest.id },
@@ -138,7 +139,6 @@ test('writes no second set of events when the approval is retried', async () => 
 });
 
 test('counts a correction that HR files, and tells the employee who filed it', async () => {
-  const hr = await createTestEmployee(company, { role: 'hr', fullName: 'Elena Ruiz' });
   await handleFileRequest(createCallerContext(hr, NEXT_MORNING), {
     requestId: createRandomId(),
     employeeId: employee.id,

@@ -1,15 +1,13 @@
-import { getPayrollPeriodId } from '@larkshift/domain/timesheets/payrollPeriod';
-
-import { saveRecord } from '../../../dev/fixtures/records';
 import { cancelTestRequest, submitTestRequest } from '../../../dev/fixtures/requests';
 import {
   approveRequest,
   buildCorrectionDraft,
-  createTestTeam,
   getInstant,
   readWorkDay,
   recordEvents,
 } from '../../support/correctionFixtures';
+import { createTestTeam } from '../../support/createTestTeam';
+import { markMonthClosed } from '../../support/markMonthClosed';
 
 const NEXT_DAY = getInstant('12:00', 3);
 const REGULAR_DAY = buildCorrectionDraft(['09:00', '17:00']);
@@ -86,7 +84,6 @@ test('refuses to approve a correction that overlaps one approved since it was se
 });
 
 test('declines a correction in a closed month', async () => {
-  const period = { companyId: company.id, month: '2026-11', status: 'closed' };
-  await saveRecord('payrollPeriods', { id: getPayrollPeriodId(company.id, '2026-11'), ...period });
+  await markMonthClosed(company, '2026-11');
   expect(await submitCorrection(REGULAR_DAY)).toBe('month_closed');
 });

@@ -5,22 +5,17 @@ import { createCallerContext } from '../../../dev/fixtures/context';
 import { createTestCompany, createTestEmployee } from '../../../dev/fixtures/records';
 import { handleUploadDocument } from '../../../functions/src/documents/handleUploadDocument';
 import { handleWithdrawDocument } from '../../../functions/src/documents/handleWithdrawDocument';
+import { createTestTeam } from '../../support/createTestTeam';
 import { createRandomPdfContent } from '../../support/fileFixtures';
 import { findRecords, readRecord } from '../../support/serverRecords';
 
 const NO_WRITES = { documents: 0, notifications: 0, auditLog: 0, files: 0 };
 const ONE_UPLOAD = { documents: 1, notifications: 1, auditLog: 1, files: 1 };
 
-let company;
-let hr;
-let employee;
-let fileStore;
-let base64;
+let company, hr, employee, fileStore, base64;
 
 beforeEach(async () => {
-  company = await createTestCompany();
-  hr = await createTestEmployee(company, { role: 'hr', fullName: 'Elena Ruiz' });
-  employee = await createTestEmployee(company);
+  ({ company, hr, employee } = await createTestTeam());
   fileStore = createMemoryFileStore();
   base64 = createRandomPdfContent().toString('base64');
 });

@@ -1,31 +1,20 @@
 import { HOUR_MS } from '@larkshift/domain/time/durations';
 
-import {
-  createRandomId,
-  createTestCenter,
-  createTestCompany,
-  createTestEmployee,
-  createTestShift,
-} from '../../../dev/fixtures/records';
+import { createRandomId, createTestCenter, createTestShift } from '../../../dev/fixtures/records';
 import { recordFirstSignIn } from '../../../functions/src/auth';
 import {
   changeEmployeeEmail,
   deactivateEmployee,
   reactivateEmployee,
 } from '../../../functions/src/employees';
+import { createTestTeam } from '../../support/createTestTeam';
 import { findAccount } from '../../support/employeeAccounts';
 import { findRecords, readRecord, runCallable } from '../../support/serverRecords';
 
-let company;
-let hr;
-let manager;
-let employee;
+let company, hr, manager, employee;
 
 beforeEach(async () => {
-  company = await createTestCompany();
-  hr = await createTestEmployee(company, { role: 'hr' });
-  manager = await createTestEmployee(company, { role: 'manager' });
-  employee = await createTestEmployee(company, { manager });
+  ({ company, hr, manager, employee } = await createTestTeam());
 });
 
 function deactivatePerson({ id }, removesUpcomingShifts = true) {

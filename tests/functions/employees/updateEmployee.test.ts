@@ -1,36 +1,26 @@
 import { createCallerContext } from '../../../dev/fixtures/context';
 import {
   createTestCenter,
-  createTestCompany,
   createTestEmployee,
   createTestHoliday,
 } from '../../../dev/fixtures/records';
 import { createApprovedTestRequest, submitTestRequest } from '../../../dev/fixtures/requests';
 import { handleUpdateEmployee } from '../../../functions/src/employees/handleUpdateEmployee';
-import { decideRequest } from '../../../functions/src/requests';
-import { findRecords, readRecord, runCallable } from '../../support/serverRecords';
+import { createTestTeam } from '../../support/createTestTeam';
+import { submitDecision } from '../../support/leaveScenario';
+import { findRecords, readRecord } from '../../support/serverRecords';
 
 const NOW = Date.parse('2026-11-02T10:00Z');
 const LEAVE_WEEK = { startDate: '2026-11-09', endDate: '2026-11-13' };
 
-let company;
-let hr;
-let manager;
-let employee;
+let company, hr, manager, employee;
 
 beforeEach(async () => {
-  company = await createTestCompany();
-  hr = await createTestEmployee(company, { fullName: 'Elena Ruiz', role: 'hr' });
-  manager = await createTestEmployee(company, { fullName: 'Marco Bianchi', role: 'manager' });
-  employee = await createTestEmployee(company, { manager });
+  ({ company, hr, manager, employee } = await createTestTeam());
 });
 
 function updateEmployee({ id }, changes) {
   return handleUpdateEmployee(createCallerContext(hr, NOW), { employeeId: id, changes });
-}
-
-function approveRequest(approver, { id }) {
-  return runCallable(decideRequest, approver, { requestId: id, decision: 'approved', comment: '' });
 }
 
 test('logs the changed values only, before and after', async () => {
@@ -83,11 +73,11 @@ describe('a change of manager', () => {
   });
 
   test('stops the former manager from deciding a pending request', async () => {
-    await expect(approveRequest(manager, request)).rejects.toThrow(/forbidden|not_found/);
+    await expect(submitDecision(manager, request)).rejects.toThrow('forbidden');
   });
 
   test('lets the new manager decide a pending request', async () => {
-    await approveRequest(newManager, request);
+    await submitDecision(newManager, request);
     expect((await readRecord('requests', request.id)).decidedByName).toBe('Carmen Vidal');
   });
 
@@ -159,7 +149,7 @@ describe('leave', () => {
 
 test('a person whose default center was archived can still be edited', async () => {
   const center = await createTestCenter(company, { archived: true });
-  const resident = await createTestEmployee(company, { defaultCenterId: center.id });
-  await updateEmployee(resident, { position: 'Buyer' });
-  expect((await readRecord('employees', resident.id)).position).toBe('Buyer');
+  const colleague = await createTestEmployee(company, { defaultCenterId: center.id });
+  await updateEmployee(colleague, { position: 'Buyer' });
+  expect((await readRecord('employees', colleague.id)).position).toBe('Buyer');
 });

@@ -8,6 +8,7 @@ import {
   saveMessageWithAttachment,
   saveRequestWithAttachment,
 } from '../../support/attachmentRecords';
+import { createTestTeam } from '../../support/createTestTeam';
 import { createRandomPdfContent } from '../../support/fileFixtures';
 import { readRecord } from '../../support/serverRecords';
 
@@ -17,12 +18,10 @@ const people = {};
 let base64;
 
 beforeAll(async () => {
-  const company = await createTestCompany();
-  people.hr = await createTestEmployee(company, { role: 'hr' });
-  people.manager = await createTestEmployee(company, { role: 'manager' });
+  const { company, hr, manager, employee: owner } = await createTestTeam();
+  Object.assign(people, { hr, manager, owner });
   people.otherManager = await createTestEmployee(company, { role: 'manager' });
-  people.owner = await createTestEmployee(company, { manager: people.manager });
-  people.colleague = await createTestEmployee(company, { manager: people.manager });
+  people.colleague = await createTestEmployee(company, { manager });
   people.foreignHr = await createTestEmployee(await createTestCompany(), { role: 'hr' });
 });
 

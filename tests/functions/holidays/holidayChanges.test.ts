@@ -1,6 +1,3 @@
-import { calculateLeaveBalance } from '@larkshift/domain/requests/calculateLeaveBalance';
-import { getPayrollPeriodId } from '@larkshift/domain/timesheets/payrollPeriod';
-
 import {
   createTestCenter,
   createTestCompany,
@@ -9,7 +6,7 @@ import {
   createTestShift,
   saveRecord,
 } from '../../../dev/fixtures/records';
-import { createApprovedTestRequest } from '../../../dev/fixtures/requests';
+import { createApprovedTestRequest, submitTestRequest } from '../../../dev/fixtures/requests';
 import {
   addHolidays,
   previewHolidayImport,
@@ -17,6 +14,8 @@ import {
   renameHoliday,
 } from '../../../functions/src/holidays';
 import { buildCalendarText } from '../../support/buildCalendarText';
+import { listNotificationTypes, readBalance } from '../../support/leaveScenario';
+import { markMonthClosed } from '../../support/markMonthClosed';
 import { findRecords, readRecord, runCallable } from '../../support/serverRecords';
 
 const HOLIDAY = { date: '2027-03-19', name: 'Saint Joseph’s Day' };
@@ -47,16 +46,6 @@ function approveVacation() {
   return createApprovedTestRequest(employee, hr, dates, Date.parse('2027-02-01T10:00Z'));
 }
 
-async function readBalance() {
-  const balances = await findCompanyRecords('leaveBalances');
-  return calculateLeaveBalance({ employee, balances, year: 2027 });
-}
-
-function closeMarch() {
-  const period = { companyId: company.id, month: '2027-03', status: 'closed' };
-  return saveRecord('payrollPeriods', { id: getPayrollPeriodId(company.id, '2027-03'), ...period });
-}
-
 function previewCalendar(content) {
   const base64 = Buffer.from(content).toString('base64');
   return runCallable(previewHolidayImport, hr, { base64, year: 2027 });
@@ -66,7 +55,7 @@ describe('adding', () => {
   test('gives back the vacation day that the holiday covers', async () => {
     await approveVacation();
     await addHoliday();
-    expect(await readBalance()).toMatchObject({ takenDays: 4, availableDays: 18 });
+    expect(await readBalance(employee)).toMatchObject({ takenDays: 4, availableDays: 18 });
   });
 
   test('notifies the owner of the recounted request', async () => {
@@ -83,14 +72,14 @@ describe('adding', () => {
   test("leaves the vacation of another center's people as it is", async () => {
     await approveVacation();
     await addHoliday({ centerId: (await createTestCenter(company, { name: 'Store' })).id });
-    expect((await readBalance()).takenDays).toBe(5);
+    expect((await readBalance(employee)).takenDays).toBe(5);
   });
 
-  test("does not recount the days between two holidays with today's weekdays", async () => {
+  test('does not recount the days between two holidays', async () => {
     await approveVacation();
     await saveRecord('employees', { ...employee, workWeekdays: [5] });
     await addHoliday({ holidays: [{ date: '2027-01-06', name: 'Epiphany' }, HOLIDAY] });
-    expect((await readBalance()).takenDays).toBe(4);
+    expect((await readBalance(employee)).takenDays).toBe(4);
   });
 
   test('adds nothing the second time', async () => {
@@ -122,7 +111,7 @@ describe('adding', () => {
   });
 
   test('adds none of the holidays when one lies in a closed month', async () => {
-    await closeMarch();
+    await markMonthClosed(company, '2027-03');
     const holidays = [{ date: '2027-05-01', name: 'Labour Day' }, HOLIDAY];
     await expect(addHoliday({ holidays })).rejects.toThrow('month_closed');
     expect(await findCompanyRecords('holidays')).toEqual([]);
@@ -140,7 +129,15 @@ describe('removing', () => {
     const { id: holidayId } = await createTestHoliday(company, HOLIDAY);
     await approveVacation();
     await runCallable(removeHoliday, hr, { holidayId });
-    expect(await readBalance()).toMatchObject({ takenDays: 5, availableDays: 17 });
+    expect(await readBalance(employee)).toMatchObject({ takenDays: 5, availableDays: 17 });
+  });
+
+  test('notifies the owner of a pending vacation that it recounts', async () => {
+    const { id: holidayId } = await createTestHoliday(company, HOLIDAY);
+    await submitTestRequest(employee, { startDate: '2027-03-15', endDate: '2027-03-19' });
+    await runCallable(removeHoliday, hr, { holidayId });
+    expect((await readBalance(employee)).pendingDays).toBe(5);
+    expect(await listNotificationTypes(employee)).toEqual(['leave_recounted']);
   });
 
   test("charges nothing while the date is still a holiday of the employee's center", async () => {
@@ -148,7 +145,7 @@ describe('removing', () => {
     await createTestHoliday(company, { ...HOLIDAY, centerId: center.id });
     await approveVacation();
     await runCallable(removeHoliday, hr, { holidayId });
-    expect((await readBalance()).takenDays).toBe(4);
+    expect((await readBalance(employee)).takenDays).toBe(4);
   });
 });
 
@@ -169,7 +166,7 @@ describe.each([
   }
 
   test('refuses a holiday in a closed month', async () => {
-    await closeMarch();
+    await markMonthClosed(company, '2027-03');
     await expectRefusal(await createTestHoliday(company, HOLIDAY), 'month_closed');
   });
 
@@ -180,7 +177,7 @@ describe.each([
 
 describe('the import preview', () => {
   test('joins the events of one date and names the closed months', async () => {
-    await closeMarch();
+    await markMonthClosed(company, '2027-03');
     const text = buildCalendarText(
       ['SUMMARY:Fallas', 'DTSTART:20270319'],
       ['SUMMARY:San José', 'DTSTART:20270319'],

@@ -31,6 +31,15 @@ test.each([
   ['an excluded year', 'DTSTART:20190501 RRULE:FREQ=YEARLY EXDATE;VALUE=DATE:20270501', []],
   ['a yearly 29 February', 'DTSTART:20240229 RRULE:FREQ=YEARLY', []],
   ['added dates', 'DTSTART:20270101 RDATE;VALUE=DATE:20270329', ['01-01', '03-29']],
+  ['an excluded first date', 'DTSTART:20270101 RDATE:20270329 EXDATE:20270101', ['03-29']],
+  ['a Monday rule', 'DTSTART:20100531 RRULE:FREQ=YEARLY;BYMONTH=5;BYDAY=-1MO', ['05-31']],
+  ['a timezone name', 'DTSTART;TZID=Europe/Madrid:20270106T000000', ['01-06']],
+  [
+    'a yearly rule and an added date',
+    'DTSTART:20190501 RRULE:FREQ=YEARLY RDATE:20270329',
+    ['03-29', '05-01'],
+  ],
+  ['lowercase names', 'dtstart:20190501 rrule:FREQ=YEARLY', ['05-01']],
   ['a cancellation', 'DTSTART:20270106 STATUS:CANCELLED', []],
   ['local midnights', 'DTSTART:20270106T000000 DTEND:20270107T000000', ['01-06']],
   ['midnights given in UTC', 'DTSTART:20261231T230000Z DTEND:20270101T230000Z', ['01-01']],
@@ -50,6 +59,26 @@ test('moves only the overridden event to its new date, in date order', () => {
     { date: '2027-05-01', name: 'May Day' },
     { date: '2027-05-03', name: 'Labour Day (observed)' },
   ]);
+});
+
+test('keeps 1 March in a daily rule that starts on 29 February', () => {
+  const text = buildCalendarText(['DTSTART:20280229', 'RRULE:FREQ=DAILY;COUNT=2']);
+  expect(parseHolidayCalendar({ text, year: 2028 })).toMatchObject([
+    { date: '2028-02-29' },
+    { date: '2028-03-01' },
+  ]);
+});
+
+test('reads a repeated UTC time on 1 January as 31 December west of Greenwich', () => {
+  const text = buildCalendarText(['DTSTART:20200101T010000Z', 'RRULE:FREQ=YEARLY']);
+  expect(parseHolidayCalendar({ text, year: 2027, timezone: 'America/Bogota' })).toMatchObject([
+    { date: '2027-12-31' },
+  ]);
+});
+
+test('shortens a long name without splitting a character', () => {
+  const [{ name }] = parseEvents([`SUMMARY:${'a'.repeat(119)}😀`, 'DTSTART:20270106']);
+  expect(name).toBe('a'.repeat(119));
 });
 
 test('lists a repeated event once', () => {

@@ -1,14 +1,14 @@
 import { createTestEmployee } from '../../../dev/fixtures/records';
 import { createApprovedTestRequest, submitTestRequest } from '../../../dev/fixtures/requests';
 import { revokeLeave, shortenLeave } from '../../../functions/src/requests';
+import { createTestTeam } from '../../support/createTestTeam';
 import {
-  createLeaveScenario,
   expectRefusal,
   listNotificationTypes,
-  markMonthClosed,
   readBalance,
   readRequestRecords,
 } from '../../support/leaveScenario';
+import { markMonthClosed } from '../../support/markMonthClosed';
 import { findRecords, readRecord, runCallable } from '../../support/serverRecords';
 
 const VACATION = { startDate: '2026-12-28', endDate: '2027-01-08' };
@@ -16,7 +16,7 @@ const VACATION = { startDate: '2026-12-28', endDate: '2027-01-08' };
 let company, hr, manager, employee, request;
 
 beforeEach(async () => {
-  ({ company, hr, manager, employee } = await createLeaveScenario());
+  ({ company, hr, manager, employee } = await createTestTeam());
   request = await createApprovedTestRequest(employee, manager, VACATION);
 });
 
@@ -112,7 +112,7 @@ describe.each([
   });
 
   test("is refused for another company's HR, and writes nothing", async () => {
-    const { hr: foreignHr } = await createLeaveScenario();
+    const { hr: foreignHr } = await createTestTeam();
     const recordsBefore = await readRequestRecords(company);
     await expectRefusal(submitAmendment(foreignHr), 'not_found');
     expect(await readRequestRecords(company)).toEqual(recordsBefore);

@@ -9,11 +9,13 @@ import {
   createTestHoliday,
 } from '../../../dev/fixtures/records';
 import { cancelTestRequest, submitTestRequest } from '../../../dev/fixtures/requests';
-import { handleRevokeLeave, handleShortenLeave } from '../../../functions/src/requests/amendLeave';
 import { handleAdjustLeaveBalance } from '../../../functions/src/requests/handleAdjustLeaveBalance';
 import { handleDecideRequest } from '../../../functions/src/requests/handleDecideRequest';
 import { handleRequestWrite } from '../../../functions/src/requests/handleRequestWrite';
-import { createLeaveScenario, readBalance } from '../../support/leaveScenario';
+import { handleRevokeLeave } from '../../../functions/src/requests/handleRevokeLeave';
+import { handleShortenLeave } from '../../../functions/src/requests/handleShortenLeave';
+import { createTestTeam } from '../../support/createTestTeam';
+import { readBalance } from '../../support/leaveScenario';
 import { findRecords } from '../../support/serverRecords';
 
 const SEED = 20270110;
@@ -99,7 +101,7 @@ function ignoreViolation(error) {
 }
 
 test('any order of operations keeps each balance exact and accepts no vacation beyond it', async () => {
-  const { company, hr } = await createLeaveScenario();
+  const { company, hr } = await createTestTeam();
   await createTestHoliday(company, { date: HOLIDAY_DATE });
   const context = createCallerContext(hr);
 

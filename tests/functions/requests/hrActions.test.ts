@@ -1,14 +1,14 @@
 import { createRandomId } from '../../../dev/fixtures/records';
 import { buildTestDraft, submitTestRequest } from '../../../dev/fixtures/requests';
 import { adjustLeaveBalance, fileRequest } from '../../../functions/src/requests';
+import { createTestTeam } from '../../support/createTestTeam';
 import {
-  createLeaveScenario,
   expectRefusal,
   listNotificationTypes,
-  markMonthClosed,
   readBalance,
   readRequestRecords,
 } from '../../support/leaveScenario';
+import { markMonthClosed } from '../../support/markMonthClosed';
 import { findRecords, readRecord, runCallable } from '../../support/serverRecords';
 
 const VACATION = { startDate: '2027-03-15', endDate: '2027-03-16' };
@@ -17,7 +17,7 @@ const NO_RECORDS = [[], [], [], []];
 let company, hr, employee, id;
 
 beforeEach(async () => {
-  ({ company, hr, employee } = await createLeaveScenario());
+  ({ company, hr, employee } = await createTestTeam());
   id = createRandomId();
 });
 
@@ -82,13 +82,13 @@ describe("filing on an employee's behalf", () => {
   });
 
   test("is refused for another company's employee, and writes nothing", async () => {
-    const foreign = await createLeaveScenario();
+    const foreign = await createTestTeam();
     await expectRefusal(submitFiling(VACATION, { employeeId: foreign.employee.id }), 'not_found');
     expect(await readRequestRecords(foreign.company)).toEqual(NO_RECORDS);
   });
 
   test("does not overwrite another company's request through its id", async () => {
-    const foreign = await createLeaveScenario();
+    const foreign = await createTestTeam();
     const foreignRequest = await submitTestRequest(foreign.employee, VACATION);
     await expectRefusal(submitFiling(VACATION, { requestId: foreignRequest.id }), 'invalid_input');
     expect(await readRecord('requests', foreignRequest.id)).toEqual(foreignRequest);
@@ -131,7 +131,7 @@ describe('an adjustment', () => {
   });
 
   test("is refused for another company's employee, and writes nothing", async () => {
-    const foreign = await createLeaveScenario();
+    const foreign = await createTestTeam();
     await expectRefusal(submitAdjustment({ employeeId: foreign.employee.id }), 'not_found');
     expect(await readRequestRecords(foreign.company)).toEqual(NO_RECORDS);
   });

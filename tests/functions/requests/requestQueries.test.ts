@@ -15,14 +15,14 @@ import {
   writeTestRequest,
 } from '../../../dev/fixtures/requests';
 import { connectAsEmployee } from '../../support/connectAsEmployee';
-import { createLeaveScenario } from '../../support/leaveScenario';
+import { createTestTeam } from '../../support/createTestTeam';
 
 const MARCH_RANGE = { startDate: '2027-03-02', endDate: '2027-03-31' };
 
 let company, hr, manager, employee, outsider;
 
 beforeAll(async () => {
-  ({ company, hr, manager, employee } = await createLeaveScenario());
+  ({ company, hr, manager, employee } = await createTestTeam());
   outsider = await createTestEmployee(company);
   const vacation = { startDate: '2027-03-01', endDate: '2027-03-02', note: 'approved' };
   await createApprovedTestRequest(employee, manager, vacation);

@@ -8,12 +8,9 @@ import {
   writeTestRequest,
 } from '../../../dev/fixtures/requests';
 import { handleRequestWrite } from '../../../functions/src/requests/handleRequestWrite';
-import {
-  createLeaveScenario,
-  listNotificationTypes,
-  markMonthClosed,
-  readBalance,
-} from '../../support/leaveScenario';
+import { createTestTeam } from '../../support/createTestTeam';
+import { listNotificationTypes, readBalance } from '../../support/leaveScenario';
+import { markMonthClosed } from '../../support/markMonthClosed';
 import { readRecord } from '../../support/serverRecords';
 
 jest.mock('firebase-functions/logger');
@@ -24,7 +21,7 @@ const DOCUMENTATION = { category: 'documentation', startDate: '2027-03-15', note
 let company, hr, manager, employee;
 
 beforeEach(async () => {
-  ({ company, hr, manager, employee } = await createLeaveScenario());
+  ({ company, hr, manager, employee } = await createTestTeam());
 });
 
 test('verifies a valid request and reserves its days', async () => {

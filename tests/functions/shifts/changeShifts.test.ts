@@ -12,11 +12,11 @@ import {
   saveShiftPlan,
 } from '../../../functions/src/shifts';
 import { prepareShiftRemoval } from '../../../functions/src/shifts/prepareShiftRemoval';
+import { markMonthClosed } from '../../support/markMonthClosed';
 import { findRecords, runCallable } from '../../support/serverRecords';
 import {
   buildDetails,
   buildPlan,
-  closeMonth,
   createDayShift,
   createPlanningCompany,
   findShifts,
@@ -125,7 +125,7 @@ describe('editShifts', () => {
     ['out of', 0, '2027-03-02'],
     ['into', 1, '2027-02-23'],
   ])('refuses a move %s a closed month', async (_direction, index, date) => {
-    await closeMonth(fixture.company, '2027-02');
+    await markMonthClosed(fixture.company, '2027-02');
     await expectRefusal(editShifts, buildEdit(series[index], { date }), 'month_closed');
   });
 
@@ -178,7 +178,7 @@ describe('deleteShifts', () => {
   });
 
   test('refuses when a following shift is in a closed month', async () => {
-    await closeMonth(fixture.company, '2027-03');
+    await markMonthClosed(fixture.company, '2027-03');
     await expectRefusal(deleteShifts, buildSelection(series[0], 'following'), 'month_closed');
   });
 

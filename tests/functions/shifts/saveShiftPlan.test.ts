@@ -6,10 +6,10 @@ import {
 } from '../../../dev/fixtures/records';
 import { createApprovedTestRequest } from '../../../dev/fixtures/requests';
 import { previewShiftPlan, saveShiftPlan } from '../../../functions/src/shifts';
+import { markMonthClosed } from '../../support/markMonthClosed';
 import { findRecords, runCallable } from '../../support/serverRecords';
 import {
   buildPlan,
-  closeMonth,
   createDayShift,
   createPlanningCompany,
   findShifts,
@@ -183,7 +183,7 @@ describe.each([
   });
 
   test('when one date is in a closed month', async () => {
-    await closeMonth(fixture.company, '2027-02');
+    await markMonthClosed(fixture.company, '2027-02');
     await expectRefusal({ startDate: '2027-02-22', repeat: MONDAY_TO_WEDNESDAY }, 'month_closed');
   });
 

@@ -6,7 +6,8 @@ import {
 } from '../../../dev/fixtures/requests';
 import { handleAddHolidays } from '../../../functions/src/holidays/handleAddHolidays';
 import { handleRemoveHoliday } from '../../../functions/src/holidays/handleRemoveHoliday';
-import { handleRevokeLeave, handleShortenLeave } from '../../../functions/src/requests/amendLeave';
+import { handleRevokeLeave } from '../../../functions/src/requests/handleRevokeLeave';
+import { handleShortenLeave } from '../../../functions/src/requests/handleShortenLeave';
 import { handleFileRequest } from '../../../functions/src/requests/handleFileRequest';
 import { handleDeleteShifts } from '../../../functions/src/shifts/handleDeleteShifts';
 import { handleEditShifts } from '../../../functions/src/shifts/handleEditShifts';

@@ -1,5 +1,6 @@
 import { filterHolidaysByEmployee } from '../../holidays/filterHolidaysByEmployee';
 import { calculateLeaveBalance } from '../../requests/calculateLeaveBalance';
+import { getWorkCalendar, isWorkingDate } from '../../requests/workCalendar';
 import { applyEmployeeChanges } from '../applyEmployeeChanges';
 
 const employee = {
@@ -9,6 +10,8 @@ const employee = {
   pastAllowances: [],
   defaultCenterId: null,
   pastDefaultCenters: [],
+  workWeekdays: [1, 2, 3, 4, 5],
+  pastWorkWeekdays: [],
 };
 
 function listAllowances(editedEmployee, years) {
@@ -50,6 +53,18 @@ test('a second default center on one date does not become the center of past dat
   const mistyped = applyEmployeeChanges(employee, { defaultCenterId: 'a' }, '2026-12-01');
   const corrected = applyEmployeeChanges(mistyped, { defaultCenterId: 'b' }, '2026-12-01');
   expect(corrected.pastDefaultCenters).toEqual([{ lastDate: '2026-11-30', centerId: null }]);
+});
+
+test('each date keeps its weekdays across changes of weekdays', () => {
+  const first = applyEmployeeChanges(employee, { workWeekdays: [1] }, '2026-11-09');
+  const second = applyEmployeeChanges(first, { workWeekdays: [2] }, '2026-11-16');
+  const calendar = getWorkCalendar({ employee: second, holidays: [] });
+  const dates = ['2026-11-06', '2026-11-09', '2026-11-10', '2026-11-16', '2026-11-17'];
+  expect(dates.filter((date) => isWorkingDate(date, calendar))).toEqual([
+    '2026-11-06',
+    '2026-11-09',
+    '2026-11-17',
+  ]);
 });
 
 test('a renamed person is found by the new surname only', () => {

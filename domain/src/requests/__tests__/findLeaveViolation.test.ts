@@ -12,6 +12,7 @@ function buildRecords({ annualLeaveDays = 22, ...overrides } = {}) {
       pastAllowances: [],
       workWeekdays: [1, 2, 3, 4, 5],
       defaultCenterId: null,
+      pastDefaultCenters: [],
     },
     requests: [],
     balances: [],

@@ -9,11 +9,11 @@ test.each([
   [3, 0],
 ])('%i approved half days of sick leave reduce a vacation day to %d', (count, expectedDays) => {
   const sickLeave = { ...RANGE, category: 'sick', status: 'approved', halfDay: true };
-  const records = {
-    employee: { workWeekdays: [1, 2, 3, 4, 5], defaultCenterId: null },
+  const recount = {
+    dates: [DATE],
+    calendar: { workWeekdays: [1, 2, 3, 4, 5], holidayDates: [] },
     requests: Array.from({ length: count }, () => sickLeave),
-    holidays: [],
   };
   const vacation = { ...RANGE, category: 'vacation', countedDates: [DATE], halfCountedDates: [] };
-  expect(recountLeave(records, vacation, [DATE]).days).toBe(expectedDays);
+  expect(recountLeave(vacation, recount).days).toBe(expectedDays);
 });

@@ -1,24 +1,15 @@
 import type { Employee } from '@larkshift/domain/employees/employee';
-import type {
-  revokeLeaveContract,
-  shortenLeaveContract,
-} from '@larkshift/domain/requests/contracts';
 import {
   type EmployeeRequest,
   isLeaveCategory,
   type LeaveAmendment,
 } from '@larkshift/domain/requests/employeeRequest';
-import { findShorteningViolation } from '@larkshift/domain/requests/findShorteningViolation';
-import { isDateInRange, listDates } from '@larkshift/domain/time/calendarDates';
-import { assertNoViolation } from '@larkshift/domain/violations/assertNoViolation';
 import { ViolationError } from '@larkshift/domain/violations/violation';
 import type { Transaction } from 'firebase-admin/firestore';
-import type { z } from 'zod';
 
 import { appendAuditEntry } from '../audit/appendAuditEntry';
 import type { CallerContext } from '../core/context';
 import { assertMonthsOpen } from '../timesheets/closedMonths';
-import { loadRequestAsApprover } from './approvers';
 import { getRequestAuditValues } from './getRequestAuditValues';
 import { loadLeaveRecords } from './loadLeaveRecords';
 import { sendRequestNotification } from './sendRequestNotification';
@@ -31,13 +22,13 @@ interface AmendmentDetails extends Pick<LeaveAmendment, 'type' | 'reason'> {
   removedDates: string[];
 }
 
-function assertApprovedLeave({ category, status }: EmployeeRequest): void {
+export function assertApprovedLeave({ category, status }: EmployeeRequest): void {
   if (!isLeaveCategory(category) || status !== 'approved') {
     throw new ViolationError('leave_not_approved');
   }
 }
 
-function isLastAmendedBy(
+export function isLastAmendedBy(
   { amendments }: EmployeeRequest,
   caller: Employee,
   type: LeaveAmendment['type'],
@@ -46,7 +37,7 @@ function isLastAmendedBy(
   return amendment?.type === type && amendment.actorId === caller.id;
 }
 
-async function storeAmendment(
+export async function storeAmendment(
   context: CallerContext,
   transaction: Transaction,
   { type, reason, owner, request, changes, removedDates: dates }: AmendmentDetails,
@@ -79,50 +70,4 @@ async function storeAmendment(
     after: getRequestAuditValues(changedRequest),
     reason,
   });
-}
-
-export async function handleShortenLeave(
-  context: CallerContext,
-  { requestId, reason, ...range }: z.output<typeof shortenLeaveContract.input>,
-): Promise<null> {
-  await context.db.runTransaction(async (transaction) => {
-    const { request, owner } = await loadRequestAsApprover(context, transaction, requestId);
-    const hasRange = request.startDate === range.startDate && request.endDate === range.endDate;
-    const isRetry = hasRange && isLastAmendedBy(request, context.caller, 'shortened');
-    if (isRetry) return;
-
-    assertApprovedLeave(request);
-    assertNoViolation(findShorteningViolation(request, range));
-    await storeAmendment(context, transaction, {
-      type: 'shortened',
-      reason,
-      owner,
-      request,
-      changes: range,
-      removedDates: listDates(request).filter((date) => !isDateInRange(date, range)),
-    });
-  });
-  return null;
-}
-
-export async function handleRevokeLeave(
-  context: CallerContext,
-  { requestId, reason }: z.output<typeof revokeLeaveContract.input>,
-): Promise<null> {
-  await context.db.runTransaction(async (transaction) => {
-    const { request, owner } = await loadRequestAsApprover(context, transaction, requestId);
-    const isRetry = isLastAmendedBy(request, context.caller, 'revoked');
-    if (isRetry) return;
-
-    assertApprovedLeave(request);
-    await storeAmendment(context, transaction, {
-      type: 'revoked',
-      reason,
-      owner,
-      request,
-      changes: { status: 'cancelled' },
-      removedDates: listDates(request),
-    });
-  });
-  return null;
 }
