@@ -14,7 +14,10 @@ function waitForFirstPage(page: Page): Promise<void> {
 
 const openPayslip: ScenarioStep = async (page, translate) => {
   await selectOption(page, translate('documents.types.payslip'));
-  await pressButton(page, /\w payslip, /);
+  await page
+    .getByRole('button', { name: /\w payslip, / })
+    .first()
+    .click();
   await waitForFirstPage(page);
 };
 

@@ -41,13 +41,15 @@ export function ViewerPlaceholder({ result }: { result: QueryResult<unknown> }):
     }
     if (result.isDenied) {
       return (
-        <EmptyState
-          icon="document-outline"
-          tone="muted"
-          title={t('files.viewer.unavailableTitle')}
-          message={t('files.viewer.unavailableMessage')}
-          action={{ label: t('files.viewer.goBack'), onPress: () => router.back() }}
-        />
+        <Card>
+          <EmptyState
+            icon="document-outline"
+            tone="muted"
+            title={t('files.viewer.unavailableTitle')}
+            message={t('files.viewer.unavailableMessage')}
+            action={{ label: t('files.viewer.goBack'), onPress: () => router.back() }}
+          />
+        </Card>
       );
     }
     return (

@@ -10,7 +10,7 @@ import type { QueryResult } from '@/hooks/queries/queryResult';
 import { MessageSkeleton } from './MessageSkeleton';
 
 interface ConversationPlaceholderProps {
-  result: QueryResult<Message[]>;
+  result: QueryResult<unknown>;
   side: Message['fromRole'];
 }
 

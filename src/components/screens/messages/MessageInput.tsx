@@ -3,6 +3,7 @@ import { TextInput, useWindowDimensions } from 'react-native';
 
 import { createStyles, useColors } from '@/styles/theme';
 import { MAX_FONT_SCALE, MIN_TARGET_SIZE, spacing, typography } from '@/styles/tokens';
+import { useIsLargeText } from '@/styles/useIsLargeText';
 
 const MAX_HEIGHT = 132;
 
@@ -17,8 +18,10 @@ export function MessageInput({ label, value, onChange }: MessageInputProps): Rea
   const styles = useStyles();
   const colors = useColors();
   // A multiline input does not always shrink back to one line when its text is cleared.
-  const extraScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE) - 1;
+  const extraScale = useWindowDimensions().fontScale - 1;
   const emptyHeight = MIN_TARGET_SIZE + extraScale * typography.label.lineHeight;
+  // At large text sizes the placeholder may need a second line.
+  const hasFixedHeight = !useIsLargeText() && value === '';
   return (
     <TextInput
       multiline
@@ -28,7 +31,7 @@ export function MessageInput({ label, value, onChange }: MessageInputProps): Rea
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       value={value}
       onChangeText={onChange}
-      style={[styles.input, value === '' && { height: emptyHeight }]}
+      style={[styles.input, hasFixedHeight && { height: emptyHeight }]}
     />
   );
 }

@@ -21,6 +21,7 @@ export function SendFailureBanner({ error }: { error: unknown }): ReactNode {
       tone={wasOffline ? 'warning' : 'danger'}
       icon={isOnline ? 'alert-circle-outline' : 'cloud-offline-outline'}
       message={message}
+      isCompact
     />
   );
 }

@@ -3,7 +3,6 @@ import { getUnreadMessageCount } from '@larkshift/domain/messages/threadSides';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
@@ -11,7 +10,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { formatUnreadLabel } from '@/hooks/notifications/formatUnreadLabel';
 import { useSession } from '@/hooks/session/useSession';
-import { spacing } from '@/styles/tokens';
+
+import { InboxRowStatus } from '../notifications/InboxRowStatus';
 
 interface ThreadRowProps {
   thread: MessageThread;
@@ -32,12 +32,10 @@ export function ThreadRow({ thread, timeLabel }: ThreadRowProps): ReactNode {
       accessibilityLabel={labelParts.join(', ')}
       showsChevron={false}
       trailing={
-        <View style={styles.status}>
-          <Text variant="detail" color={unreadCount > 0 ? 'primary' : 'muted'} tabular>
-            {timeLabel}
-          </Text>
-          {unreadCount > 0 && <Badge label={String(unreadCount)} tone="primary" />}
-        </View>
+        <InboxRowStatus
+          timeLabel={timeLabel}
+          unreadMark={unreadCount > 0 ? <Badge label={String(unreadCount)} tone="primary" /> : null}
+        />
       }
       onPress={() => router.push(`/admin/messages/${employeeId}`)}
     >
@@ -47,7 +45,3 @@ export function ThreadRow({ thread, timeLabel }: ThreadRowProps): ReactNode {
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { alignSelf: 'flex-start', alignItems: 'flex-end', gap: spacing.xs, paddingTop: 2 },
-});

@@ -9,13 +9,14 @@ import { View } from 'react-native';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
 import { describeNotification } from '@/hooks/notifications/describeNotification';
 import { getNotificationPath, openNotificationPath } from '@/hooks/notifications/notificationPaths';
 import { useFormatters } from '@/hooks/time/useFormatters';
 import type { Tone } from '@/styles/colors';
 import { createStyles } from '@/styles/theme';
-import { radius, spacing } from '@/styles/tokens';
+import { radius } from '@/styles/tokens';
+
+import { InboxRowStatus } from './InboxRowStatus';
 
 const APPEARANCES: Record<NotificationContent['type'], { icon: IconName; tone: Tone }> = {
   request_pending: { icon: 'file-tray-outline', tone: 'warning' },
@@ -45,12 +46,10 @@ export function NotificationRow({ notification }: { notification: Notification }
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       showsChevron={false}
       trailing={
-        <View style={styles.status}>
-          <Text variant="detail" color={isUnread ? 'primary' : 'muted'} tabular>
-            {time}
-          </Text>
-          {isUnread && <View style={styles.dot} />}
-        </View>
+        <InboxRowStatus
+          timeLabel={time}
+          unreadMark={isUnread ? <View style={styles.dot} /> : null}
+        />
       }
       onPress={() => openNotificationPath(getNotificationPath(notification))}
     />
@@ -58,6 +57,5 @@ export function NotificationRow({ notification }: { notification: Notification }
 }
 
 const useStyles = createStyles((colors) => ({
-  status: { alignItems: 'flex-end', gap: spacing.xs },
   dot: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.primary },
 }));

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { Conversation } from '@/components/screens/messages/Conversation';
-import { ScreenLoader } from '@/components/ui/ScreenLoader';
+import { ConversationPlaceholder } from '@/components/screens/messages/ConversationPlaceholder';
+import { Screen } from '@/components/ui/Screen';
 import { useEmployee } from '@/hooks/employees/useEmployee';
 
 export default function EmployeeThreadScreen(): ReactNode {
@@ -13,9 +14,10 @@ export default function EmployeeThreadScreen(): ReactNode {
   const employeeId = idSchema.safeParse(useLocalSearchParams().employeeId).data;
   const result = useEmployee(employeeId);
   if (!employeeId) return <UnavailableScreen cause="not_found" />;
+  if (result.data) return <Conversation key={employeeId} employee={result.data} />;
   return (
-    <ScreenLoader title={t('messages.title')} result={result}>
-      {(employee) => <Conversation key={employee.id} employee={employee} />}
-    </ScreenLoader>
+    <Screen title={t('messages.title')}>
+      <ConversationPlaceholder result={result} side="hr" />
+    </Screen>
   );
 }
