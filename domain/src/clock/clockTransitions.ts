@@ -1,8 +1,12 @@
 import type { Shift } from '../shifts/shift';
+import { MINUTE_MS } from '../time/durations';
 import type { Violation } from '../violations/violation';
 import type { ClockEvent, ClockEventType } from './clockEvent';
 import type { ClockState, ClockStatus } from './clockState';
 import { calculateSessionExpiry, findShiftAt, resolveWorkDate } from './resolveWorkDate';
+
+/** An event up to this long before the previous one is clamped to it, rather than rejected. */
+export const MAX_JITTER_MS = 2 * MINUTE_MS;
 
 export const VALID_EVENT_TYPES: Record<ClockStatus, ClockEventType[]> = {
   off: ['in'],

@@ -1,18 +1,22 @@
 import { getDateMonth } from '../time/calendarDates';
-import { MINUTE_MS } from '../time/durations';
 import type { Violation } from '../violations/violation';
 import { buildClockEvent } from './buildClockEvent';
 import { addWorkDayFlags, appendToWorkDay, buildWorkDay } from './buildWorkDay';
 import type { RejectedClockEvent } from './clockEvent';
 import { type ClockState, getClockStatus } from './clockState';
-import { advanceClockState, findTransitionViolation } from './clockTransitions';
+import { advanceClockState, findTransitionViolation, MAX_JITTER_MS } from './clockTransitions';
 import type { ClockResult } from './contracts';
+import {
+  applyExpiriesToEvent,
+  applyExpiryToState,
+  applyExpiryToWorkDay,
+  type EarlyExpiry,
+  findEarlyExpiry,
+} from './earlyExpiry';
 import { UNCHECKED_GEOFENCE } from './evaluateGeofence';
 import { type ClockSettings, planClockIn } from './planClockIn';
 import type { StampedTap } from './stampClockTap';
 import type { WorkDay } from './workDay';
-
-const MAX_JITTER_MS = 2 * MINUTE_MS;
 
 /** The stored records that a batch of taps is judged against. */
 export interface ClockRecords extends ClockSettings {
@@ -26,18 +30,12 @@ export interface ClockRecords extends ClockSettings {
 interface ClockDecision {
   /** One for each tap, in order. */
   results: ClockResult[];
-  /** The rest is what to write. `changedState` is null when no event was accepted. */
+  /** The rest is what to write. `changedState` is null when the state stays as it is. */
   newResults: ClockResult[];
   changedWorkDays: WorkDay[];
   changedState: ClockState | null;
-}
-
-/** The rejections among the batch's earlier taps that affect the next one. */
-interface BatchRejections {
-  /** The rejected clock-in whose session the tap continues, if any. */
-  rejectedClockIn: RejectedClockEvent | null;
-  /** True once a clock-out of the open session has been rejected. */
-  hasRejectedClockOut: boolean;
+  /** To be applied to the events that were stored before this call. */
+  earlyExpiries: EarlyExpiry[];
 }
 
 function findSelectionViolation(records: ClockRecords, tap: StampedTap): Violation | null {
@@ -62,10 +60,11 @@ function findMonthViolation({ closedMonths }: ClockRecords, workDate: string): V
   return closedMonths.includes(month) ? { code: 'month_closed', params: { month } } : null;
 }
 
+/** `rejectedClockIn` is the batch's rejected clock-in whose session the tap continues, if any. */
 function decideClockEvent(
   records: ClockRecords,
   tap: StampedTap,
-  { rejectedClockIn, hasRejectedClockOut }: BatchRejections,
+  rejectedClockIn: RejectedClockEvent | null,
 ): ClockResult {
   const { state, employee } = records;
   const at = Math.max(tap.at, state?.lastEventAt ?? 0);
@@ -75,17 +74,11 @@ function decideClockEvent(
     tap.type !== 'in' && status !== 'off' && at - tap.at <= MAX_JITTER_MS && state?.openSession;
   const session = isInOpenSession || clockIn.session;
   const geofence = tap.type === 'in' ? clockIn.geofence : UNCHECKED_GEOFENCE;
-  // Continuing the session would count the time since its rejected clock-out as work.
-  const sessionViolation: Violation | null =
-    hasRejectedClockOut && status !== 'off'
-      ? { code: 'clock_after_rejected_clock_out', params: {} }
-      : null;
 
   const violation =
     tap.timingViolation ??
     findSelectionViolation(records, tap) ??
     findOrderViolation(records, tap.at) ??
-    sessionViolation ??
     findTransitionViolation(status, tap.type) ??
     findMonthViolation(records, session.workDate) ??
     geofence.violation;
@@ -99,7 +92,7 @@ function decideClockEvent(
   const { workDate, centerId, activityId } = rejectedClockIn ?? session;
   return {
     status: 'rejected',
-    isRetained: tap.offlineQueued || sessionViolation !== null,
+    isRetained: tap.offlineQueued,
     event: {
       id: tap.id,
       companyId: employee.companyId,
@@ -133,37 +126,47 @@ function applyResult(records: ClockRecords, result: ClockResult): ClockRecords {
   return { ...records, storedResults, workDays, state };
 }
 
-/** A clock-out from before the session's start belongs to an earlier session on another phone. */
-function isRejectedSessionEnd({ state }: ClockRecords, { status, event }: ClockResult): boolean {
-  if (status !== 'rejected' || event.type !== 'out' || !state?.openSession) return false;
-  return event.at >= state.openSession.start - MAX_JITTER_MS;
+function applyEarlyExpiry(records: ClockRecords, expiry: EarlyExpiry): ClockRecords {
+  return {
+    ...records,
+    state: records.state && applyExpiryToState(records.state, expiry),
+    workDays: records.workDays.map((workDay) =>
+      workDay.date === expiry.workDate ? applyExpiryToWorkDay(workDay, expiry) : workDay,
+    ),
+  };
 }
 
 /** Judges each tap at its own time. A tap whose id is stored gets its first result again. */
 export function decideClockEvents(initialRecords: ClockRecords, taps: StampedTap[]): ClockDecision {
   let records = initialRecords;
   let rejectedClockIn: RejectedClockEvent | null = null;
-  let hasRejectedClockOut = false;
   const results: ClockResult[] = [];
+  const earlyExpiries: EarlyExpiry[] = [];
 
   for (const tap of taps) {
     if (tap.type === 'in') rejectedClockIn = null;
     const storedResult = records.storedResults.find(({ event }) => event.id === tap.id);
-    const result: ClockResult =
-      storedResult ?? decideClockEvent(records, tap, { rejectedClockIn, hasRejectedClockOut });
+    const result: ClockResult = storedResult ?? decideClockEvent(records, tap, rejectedClockIn);
     results.push(result);
-    if (!storedResult && (result.status === 'stored' || result.isRetained)) {
-      records = applyResult(records, result);
-    }
     if (tap.type === 'in' && result.status === 'rejected') rejectedClockIn = result.event;
-    if (tap.type === 'in' && result.status === 'stored') hasRejectedClockOut = false;
-    hasRejectedClockOut ||= isRejectedSessionEnd(records, result);
+    if (storedResult || (result.status === 'rejected' && !result.isRetained)) continue;
+
+    records = applyResult(records, result);
+    const expiry = result.status === 'rejected' && findEarlyExpiry(records.state, result.event);
+    if (!expiry) continue;
+    records = applyEarlyExpiry(records, expiry);
+    earlyExpiries.push(expiry);
   }
 
+  const applyExpiries = (result: ClockResult): ClockResult =>
+    result.status === 'stored'
+      ? { ...result, event: applyExpiriesToEvent(result.event, earlyExpiries) }
+      : result;
   return {
-    results,
-    newResults: records.storedResults.slice(initialRecords.storedResults.length),
+    results: results.map(applyExpiries),
+    newResults: records.storedResults.slice(initialRecords.storedResults.length).map(applyExpiries),
     changedWorkDays: records.workDays.filter((day) => !initialRecords.workDays.includes(day)),
     changedState: records.state === initialRecords.state ? null : records.state,
+    earlyExpiries,
   };
 }

@@ -1,4 +1,5 @@
 export const CLOCK_VIOLATION_CODES = [
+  // Occurs only in the rejected events that version 1.0 stored.
   'clock_after_rejected_clock_out',
   'clock_already_clocked_in',
   'clock_already_on_break',

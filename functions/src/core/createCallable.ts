@@ -13,9 +13,9 @@ import {
 } from 'firebase-functions/https';
 import { z } from 'zod';
 
-import { getCollection } from './collections';
 import { type CallerContext, createInvocationContext, type ServerContext } from './context';
 import { createRateLimiter } from './createRateLimiter';
+import { loadRecordBatch } from './loadRecordBatch';
 import { RUNTIME_OPTIONS } from './runtimeOptions';
 
 type Handler<Context, Input extends z.ZodType, Output extends z.ZodType> = (
@@ -72,7 +72,8 @@ export function createCallable<Input extends z.ZodType, Output extends z.ZodType
     if (!auth) throw new HttpsError('unauthenticated', `${contract.name} requires an ID token`);
     await assertWithinRateLimit(auth.uid);
 
-    const caller = (await getCollection(context.db, 'employees').doc(auth.uid).get()).data();
+    const batch = await loadRecordBatch(context.db, { employees: [auth.uid] });
+    const [caller] = batch('employees');
     if (!caller?.active) throw new ViolationError('account_inactive');
     if (!contract.roles.includes(caller.role)) {
       throw new ViolationError('forbidden', { role: caller.role });

@@ -1,5 +1,6 @@
 import { recordClockEventsContract } from '@larkshift/domain/clock/contracts';
 import { decideClockEvents } from '@larkshift/domain/clock/decideClockEvents';
+import { applyExpiriesToEvent } from '@larkshift/domain/clock/earlyExpiry';
 import { stampClockTap } from '@larkshift/domain/clock/stampClockTap';
 
 export const SETTINGS = {
@@ -30,7 +31,12 @@ export function createSimulatedServer() {
         { ...SETTINGS, state, workDays, storedResults, closedMonths: [] },
         events.map((tap) => stampClockTap(tap, { sentAt, receivedAt: now })),
       );
-      server.storedResults = [...storedResults, ...decision.newResults];
+      const earlierResults = storedResults.map((result) =>
+        result.status === 'stored'
+          ? { ...result, event: applyExpiriesToEvent(result.event, decision.earlyExpiries) }
+          : result,
+      );
+      server.storedResults = [...earlierResults, ...decision.newResults];
       server.state = decision.changedState ?? state;
       decision.changedWorkDays.forEach((workDay) => server.workDays.set(workDay.date, workDay));
       return { results: decision.results, serverOffsetMs: now - sentAt };

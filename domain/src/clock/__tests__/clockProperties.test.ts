@@ -79,6 +79,7 @@ test('a batch that is sent again gets the same results and changes nothing', () 
       results,
       newResults: [],
       changedWorkDays: [],
+      earlyExpiries: [],
       changedState: null,
     });
   });

@@ -1,0 +1,73 @@
+import {
+  SHIFT_WINDOW_AFTER_MS,
+  SHIFT_WINDOW_BEFORE_MS,
+} from '@larkshift/domain/clock/resolveWorkDate';
+import type { Interval } from '@larkshift/domain/records/fieldSchemas';
+import type { Shift } from '@larkshift/domain/shifts/shift';
+import { DAY_MS, MINUTE_MS } from '@larkshift/domain/time/durations';
+import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+import { getCollection } from '../core/collections';
+import type { CallerContext } from '../core/context';
+import { createBatchLoader } from '../core/createBatchLoader';
+
+/** Firestore's limit on the operands of `in`. */
+const MAX_EMPLOYEES_PER_QUERY = 30;
+
+/** A shift lasts at most a day on the wall clock, which a clock change can lengthen. */
+const MAX_SHIFT_DURATION_MS = 2 * DAY_MS;
+
+/** Tap times are rounded outwards to this, so that concurrent calls ask for the same interval. */
+const INTERVAL_STEP_MS = 10 * MINUTE_MS;
+
+interface ShiftLookup extends Interval {
+  employeeId: string;
+}
+
+/** Selects the shifts whose clock-in window overlaps `interval`. */
+async function queryShifts(
+  db: Firestore,
+  employeeIds: string[],
+  { start, end }: Interval,
+): Promise<QueryDocumentSnapshot<Shift>[]> {
+  const latestStart = end + SHIFT_WINDOW_BEFORE_MS;
+  const snapshot = await getCollection(db, 'shifts')
+    .where('employeeId', 'in', [...new Set(employeeIds)])
+    .where('end', '>=', new Date(start - SHIFT_WINDOW_AFTER_MS))
+    // Bounds the index scan, which would otherwise cover every future shift.
+    .where('end', '<=', new Date(latestStart + MAX_SHIFT_DURATION_MS))
+    .where('start', '<=', new Date(latestStart))
+    .get();
+  return snapshot.docs;
+}
+
+const loadShiftDocuments = createBatchLoader(
+  MAX_EMPLOYEES_PER_QUERY,
+  (db, lookups: readonly ShiftLookup[]) => {
+    const queries = new Map<string, Promise<QueryDocumentSnapshot<Shift>[]>>();
+    return Promise.all(
+      lookups.map(async ({ employeeId, start, end }) => {
+        const key = `${start} ${end}`;
+        const employeeIds = lookups
+          .filter((lookup) => lookup.start === start && lookup.end === end)
+          .map((lookup) => lookup.employeeId);
+        const query = queries.get(key) ?? queryShifts(db, employeeIds, { start, end });
+        queries.set(key, query);
+        return (await query).filter((document) => document.get('employeeId') === employeeId);
+      }),
+    );
+  },
+);
+
+/** Returns the caller's shifts that a tap at one of `times` can belong to. */
+export async function loadTapShifts(
+  { db, caller }: CallerContext,
+  times: number[],
+): Promise<Shift[]> {
+  const documents = await loadShiftDocuments(db, {
+    employeeId: caller.id,
+    start: Math.floor(Math.min(...times) / INTERVAL_STEP_MS) * INTERVAL_STEP_MS,
+    end: Math.ceil(Math.max(...times) / INTERVAL_STEP_MS) * INTERVAL_STEP_MS,
+  });
+  return documents.map((document) => document.data());
+}
