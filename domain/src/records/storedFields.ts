@@ -15,17 +15,20 @@ function isTimestamp(value: unknown): value is { toMillis(): number } {
   return typeof value === 'object' && value !== null && 'toMillis' in value;
 }
 
-function mapFields(
-  fields: Fields,
-  convertValue: (value: unknown, name: string) => unknown,
-): Fields {
-  const convertNested = (value: unknown, name: string): unknown => {
-    if (Array.isArray(value)) return value.map((element) => convertNested(element, name));
-    return isPlainObject(value) ? mapFields(value, convertValue) : convertValue(value, name);
-  };
+type ConvertValue = (value: unknown, fieldName: string) => unknown;
+
+function mapValue(value: unknown, fieldName: string, convertValue: ConvertValue): unknown {
+  if (Array.isArray(value)) {
+    return value.map((element) => mapValue(element, fieldName, convertValue));
+  }
+  return isPlainObject(value) ? mapFields(value, convertValue) : convertValue(value, fieldName);
+}
+
+function mapFields(fields: Fields, convertValue: ConvertValue): Fields {
   const mappedFields: Fields = {};
-  for (const [name, value] of Object.entries(fields))
-    mappedFields[name] = convertNested(value, name);
+  for (const name of Object.keys(fields)) {
+    mappedFields[name] = mapValue(fields[name], name, convertValue);
+  }
   return mappedFields;
 }
 

@@ -4,11 +4,13 @@ import {
   parseStoredRecord,
 } from '@larkshift/domain/records/collectionSchemas';
 import { toStoredFields } from '@larkshift/domain/records/storedFields';
-import type {
-  CollectionReference,
-  DocumentReference,
-  Firestore,
-  QuerySnapshot,
+import {
+  type CollectionReference,
+  type DocumentReference,
+  type Firestore,
+  type Query,
+  QueryDocumentSnapshot,
+  type QuerySnapshot,
 } from 'firebase-admin/firestore';
 
 /** A Transaction, a WriteBatch or a BulkWriter. */
@@ -32,4 +34,13 @@ export function getCollection<Name extends CollectionName>(
 
 export function listRecords<Model>(snapshot: QuerySnapshot<Model>): Model[] {
   return snapshot.docs.map((document) => document.data());
+}
+
+/** For a large result. A raw document is many times the size of its record, and is not retained. */
+export async function streamRecords<Model>(query: Query<Model>): Promise<Model[]> {
+  const records: Model[] = [];
+  for await (const document of query.stream()) {
+    if (document instanceof QueryDocumentSnapshot) records.push(document.data());
+  }
+  return records;
 }

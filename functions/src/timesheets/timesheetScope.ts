@@ -1,7 +1,7 @@
 import type { Employee } from '@larkshift/domain/employees/employee';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 
-import { listRecords } from '../core/collections';
+import { listRecords, streamRecords } from '../core/collections';
 
 const MAX_IN_OPERAND_COUNT = 30;
 
@@ -33,10 +33,7 @@ export async function loadScopedRecords<Model>(
   scope: TimesheetScope,
   transaction?: Transaction,
 ): Promise<Model[]> {
-  const snapshots = await Promise.all(
-    applyScope(query, scope).map(
-      (scopedQuery) => transaction?.get(scopedQuery) ?? scopedQuery.get(),
-    ),
-  );
-  return snapshots.flatMap(listRecords);
+  const loadRecords = async (scopedQuery: Query<Model>): Promise<Model[]> =>
+    transaction ? listRecords(await transaction.get(scopedQuery)) : streamRecords(scopedQuery);
+  return (await Promise.all(applyScope(query, scope).map(loadRecords))).flat();
 }
