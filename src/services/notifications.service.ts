@@ -9,7 +9,6 @@ import type { Backend } from '@/ports/backend';
 import { applyDeadline } from './networkErrors';
 import { type RecordQuery, subscribeToRecords } from './recordQuery';
 
-const DELIVERY_WINDOW_SIZE = 30;
 const MAX_UNREAD_COUNT = 200;
 const WRITE_TIMEOUT_MS = 20 * SECOND_MS;
 
@@ -53,12 +52,15 @@ export function subscribeToNewNotifications(
     if (isCancelled) return;
     unsubscribeFromRecords = subscribeToRecords(
       db,
-      { ...buildNotificationsQuery(employeeId), limit: DELIVERY_WINDOW_SIZE },
+      // The inbox badge runs the same query, so the SDK serves both from one listener.
+      buildUnreadNotificationsQuery(employeeId),
       (notifications) => {
         selectUndeliveredNotifications(notifications, knownIds).forEach((notification) =>
           handler(notification),
         );
-        knownIds = notifications.map(({ id }) => id);
+        // Earlier ids are kept, because a failed write of readAt returns a record to the result.
+        const ids = new Set([...notifications.map(({ id }) => id), ...knownIds]);
+        knownIds = [...ids].slice(0, MAX_UNREAD_COUNT);
         log.writeIds(employeeId, knownIds).catch(logError);
       },
       logError,
