@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, NoResults } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { SearchField } from '@/components/ui/SearchField';
+import { useDocumentSearch } from '@/hooks/documents/useDocumentSearch';
 import { useDocumentSections } from '@/hooks/documents/useDocumentSections';
 import { useOfflineFileUrls } from '@/hooks/files/useFileCache';
 import type { QueryResult } from '@/hooks/queries/queryResult';
@@ -16,7 +17,8 @@ export function DocumentList({ result }: { result: QueryResult<EmployeeDocument[
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [type, setType] = useState<DocumentType | null>(null);
-  const sections = useDocumentSections(result, { searchText, type });
+  const matches = useDocumentSearch(result, { searchText, type });
+  const sections = useDocumentSections(matches);
   const offlineUrls = useOfflineFileUrls() ?? [];
   return (
     <GroupedList
@@ -25,6 +27,7 @@ export function DocumentList({ result }: { result: QueryResult<EmployeeDocument[
       renderRow={(document) => (
         <DocumentRow document={document} isOnPhone={offlineUrls.includes(document.fileUrl)} />
       )}
+      onEndReached={matches.loadMore}
       header={
         <>
           <SearchField label={t('documents.search')} value={searchText} onChange={setSearchText} />
