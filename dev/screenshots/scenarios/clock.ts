@@ -67,6 +67,12 @@ async function provokeServerRefusal(page: Page, translate: Translate): Promise<v
   await page.getByText(translate('clock.refusalTitle')).waitFor();
 }
 
+async function clockInWithUnreachableServer(page: Page, translate: Translate): Promise<void> {
+  await page.route('**/recordClockEvents', (route) => route.abort());
+  await buildClockPressStep('clock.actions.in')(page, translate);
+  await page.getByRole('button', { name: translate('common.retry') }).waitFor();
+}
+
 const MORNING: TimedTap[] = [
   ['08:58', 'in'],
   ['12:00', 'break_start'],
@@ -82,6 +88,7 @@ export const scenarios: Scenario[] = [
     ...CLOCK_TAB,
     name: 'clock-off',
     settings: { clockOffsetMs: getInstantToday('08:56') - Date.now() },
+    prepare: waitForSchedule,
     hasQueryStates: true,
   },
   { ...CLOCK_TAB, name: 'clock-working', prepare: buildOfflineDayStep(DAY, '14:40') },
@@ -100,8 +107,14 @@ export const scenarios: Scenario[] = [
     settings: { location },
     prepare: buildClockPressStep('clock.actions.in'),
   })),
-  { name: 'clock-no-shift', login: 'newCompanyHr', path: '/' },
+  {
+    name: 'clock-no-shift',
+    login: 'newCompanyHr',
+    path: '/',
+    prepare: (page, translate) => page.getByText(translate('clock.progress.noShift')).waitFor(),
+  },
   { name: 'clock-missing-clock-out', login: 'nightWorker', path: '/', prepare: scrollToCorrection },
   { name: 'clock-not-accepted', login: 'longName', path: '/', prepare: scrollToCorrection },
   { ...CLOCK_TAB, name: 'clock-server-refusal', prepare: provokeServerRefusal },
+  { ...CLOCK_TAB, name: 'clock-unreachable', prepare: clockInWithUnreachableServer },
 ];
