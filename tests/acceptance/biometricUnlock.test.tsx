@@ -4,23 +4,30 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getUserStorageKey } from '@/services/localStorage.service';
 
+import { createTestMessage } from '../../dev/fixtures/messages';
 import { createTestCompany, createTestEmployee } from '../../dev/fixtures/records';
 import { TEST_PASSWORD } from '../../dev/testLogins';
+import { uploadTestDocument } from '../support/fileFixtures';
 import { closeApp, createTestPhone, renderApp, signInAs } from '../support/renderApp';
+import { readRecord } from '../support/serverRecords';
 import { simulateAppState } from '../support/simulateAppState';
+import { simulateLinking } from '../support/simulateLinking';
 import { enterText, openPath, openTab, pressButton, toggleSwitch } from '../support/userActions';
 
 const LOCK_MESSAGE = /That didn’t unlock the app/;
 const REMINDER_SWITCH = { name: 'Before a shift starts' };
 
+let company;
 let employee;
 let phone;
 let setAppState;
+let openLink;
 
 beforeEach(async () => {
-  const company = await createTestCompany();
+  company = await createTestCompany();
   employee = await createTestEmployee(company);
   setAppState = simulateAppState();
+  openLink = simulateLinking();
   phone = createTestPhone();
   phone.biometrics.enrolledType = 'face_id';
   await signInAs(company, employee, { phone });
@@ -70,6 +77,52 @@ test('holds a notification tap until a later lock is unlocked', async () => {
   expect(screen.queryByText(REMINDER_SWITCH.name, { includeHiddenElements: true })).toBeNull();
   await unlockWithFaceId();
   expect(await screen.findByRole('switch', REMINDER_SWITCH)).toBeOnTheScreen();
+});
+
+describe('a link that arrives while locked', () => {
+  let hr;
+
+  beforeEach(async () => {
+    hr = await createTestEmployee(company, { role: 'hr' });
+    leaveAppFor(5 * MINUTE_MS);
+    await screen.findByText(LOCK_MESSAGE);
+  });
+
+  /** The emulator runs calls in sequence, so a call made at mount has ended before this trigger. */
+  async function waitForNextNotification() {
+    const presentedCount = phone.localNotifications.presented.length;
+    await createTestMessage(hr, { employeeId: employee.id, body: 'Sent while locked' });
+    await waitFor(() =>
+      expect(phone.localNotifications.presented.slice(presentedCount)).toContainEqual(
+        expect.objectContaining({ title: 'New message' }),
+      ),
+    );
+  }
+
+  test('marks a document as opened only after the unlock', async () => {
+    const { id } = await uploadTestDocument(hr, employee);
+    openLink(`/documents/${id}`);
+    await waitForNextNotification();
+    expect((await readRecord('documents', id)).openedAt).toBeNull();
+
+    await unlockWithFaceId();
+    await screen.findByText('Page 1 of 1');
+    expect((await readRecord('documents', id)).openedAt).toEqual(expect.any(Number));
+  });
+
+  test('marks a thread as read only after the unlock', async () => {
+    const { id } = await createTestMessage(hr, { employeeId: employee.id, body: 'Hello' });
+    openLink('/messages');
+    await screen.findByText('Hello', { includeHiddenElements: true });
+    await waitFor(() => expect(phone.localNotifications.presented).toHaveLength(1));
+    await waitForNextNotification();
+    expect((await readRecord('messages', id)).readAt).toBeNull();
+
+    await unlockWithFaceId();
+    await waitFor(async () =>
+      expect((await readRecord('messages', id)).readAt).toEqual(expect.any(Number)),
+    );
+  });
 });
 
 test('does not lock after 4 minutes in the background', async () => {
