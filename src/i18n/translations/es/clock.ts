@@ -53,8 +53,8 @@ export const clock: typeof en.clock = {
   offlineUnsent_one: 'No tienes conexión. {{count}} fichaje guardado se enviará al reconectar.',
   offlineUnsent_other:
     'No tienes conexión. {{count}} fichajes guardados se enviarán al reconectar.',
-  unreachable_one: 'El servidor no responde. Hay {{count}} fichaje guardado en este teléfono.',
-  unreachable_other: 'El servidor no responde. Hay {{count}} fichajes guardados en este teléfono.',
+  unreachable_one: 'El servidor no responde. {{count}} fichaje guardado.',
+  unreachable_other: 'El servidor no responde. {{count}} fichajes guardados.',
   waitingToSend: 'Pendiente de envío',
   recordedOffline: 'Fichado sin conexión',
   notAccepted: 'No aceptado',
