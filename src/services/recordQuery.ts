@@ -12,6 +12,7 @@ import {
   orderBy,
   query,
   type Query,
+  type QueryDocumentSnapshot,
   where,
   type WhereFilterOp,
 } from 'firebase/firestore';
@@ -70,6 +71,37 @@ function buildQueries<Name extends CollectionName>(
  * Reports only what the server has confirmed. Offline, the SDK emits empty snapshots from its
  * memory cache, which would overwrite the saved copy.
  */
+function subscribeToQuery<Name extends CollectionName>(
+  collectionName: Name,
+  firestoreQuery: Query,
+  onRecords: (records: CollectionRecords[Name][]) => void,
+  onError: (error: unknown) => void,
+): () => void {
+  // A change to one document parses only that document.
+  const recordsById = new Map<string, CollectionRecords[Name]>();
+  const getRecord = (document: QueryDocumentSnapshot): CollectionRecords[Name] => {
+    const { id } = document;
+    const record = recordsById.get(id) ?? parseStoredRecord(collectionName, id, document.data());
+    recordsById.set(id, record);
+    return record;
+  };
+
+  return onSnapshot(
+    firestoreQuery,
+    { includeMetadataChanges: true },
+    (snapshot) => {
+      for (const change of snapshot.docChanges()) recordsById.delete(change.doc.id);
+      if (snapshot.metadata.fromCache || snapshot.metadata.hasPendingWrites) return;
+      try {
+        onRecords(snapshot.docs.map(getRecord));
+      } catch (error) {
+        onError(error);
+      }
+    },
+    onError,
+  );
+}
+
 export function subscribeToRecords<Name extends CollectionName>(
   db: Firestore,
   recordQuery: RecordQuery<Name>,
@@ -82,24 +114,13 @@ export function subscribeToRecords<Name extends CollectionName>(
     if (!results.includes(null)) onRecords(results.flatMap((records) => records ?? []));
   };
 
-  const unsubscribers = queries.map((firestoreQuery, index) =>
-    onSnapshot(
-      firestoreQuery,
-      { includeMetadataChanges: true },
-      ({ docs, metadata }) => {
-        if (metadata.fromCache || metadata.hasPendingWrites) return;
-        try {
-          results[index] = docs.map((document) =>
-            parseStoredRecord(recordQuery.collectionName, document.id, document.data()),
-          );
-        } catch (error) {
-          return onError(error);
-        }
-        emitWhenComplete();
-      },
-      onError,
-    ),
-  );
+  const unsubscribers = queries.map((firestoreQuery, index) => {
+    const onQueryRecords = (records: CollectionRecords[Name][]): void => {
+      results[index] = records;
+      emitWhenComplete();
+    };
+    return subscribeToQuery(recordQuery.collectionName, firestoreQuery, onQueryRecords, onError);
+  });
   emitWhenComplete();
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

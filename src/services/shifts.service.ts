@@ -1,10 +1,9 @@
-import type { Employee } from '@larkshift/domain/employees/employee';
-import type { DateRange } from '@larkshift/domain/time/calendarDates';
+import type { Company } from '@larkshift/domain/company/company';
+import { addDaysToDate, type DateRange } from '@larkshift/domain/time/calendarDates';
+import { toInstant } from '@larkshift/domain/time/wallClock';
 
-import { buildScopeFilters } from './buildScopeFilters';
+import { buildScopeFilters, type EmployeeScope } from './buildScopeFilters';
 import type { RecordFilter, RecordQuery } from './recordQuery';
-
-type EmployeeScope = Pick<Employee, 'id' | 'companyId'>;
 
 function buildDateFilters({ startDate, endDate }: DateRange): RecordFilter<'shifts'>[] {
   return [
@@ -45,6 +44,18 @@ export function buildTeamShiftsQuery(
     employeeIds,
     order: ['date', 'asc'],
   };
+}
+
+/** Selects the shifts of `date`, and the previous date's night shifts that run into it. */
+export function buildRunningShiftsQuery(
+  { id: companyId, timezone }: Pick<Company, 'id' | 'timezone'>,
+  date: string,
+  employeeIds?: string[],
+): RecordQuery<'shifts'> {
+  const range = { startDate: addDaysToDate(date, -1), endDate: date };
+  const query = buildTeamShiftsQuery(companyId, range, employeeIds);
+  const midnight = new Date(toInstant({ date, time: '00:00' }, timezone));
+  return { ...query, filters: [...query.filters, ['end', '>', midnight]] };
 }
 
 /** A null `centerId` selects every center. */

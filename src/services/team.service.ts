@@ -54,3 +54,16 @@ export function buildApprovedRequestsQuery(
     employeeIds,
   };
 }
+
+export function buildLeaversQuery(
+  companyId: string,
+  minDeactivatedAt: number,
+): RecordQuery<'employees'> {
+  return {
+    collectionName: 'employees',
+    filters: [
+      ['companyId', '==', companyId],
+      ['deactivatedAt', '>=', new Date(minDeactivatedAt)],
+    ],
+  };
+}

@@ -1,32 +1,31 @@
-import type { ListedPresenceStatus } from '@larkshift/domain/shifts/getPresence';
+import { groupByPresence, type PresenceGroups } from '@larkshift/domain/shifts/groupByPresence';
+import { addDaysToDate } from '@larkshift/domain/time/calendarDates';
+import { toInstant } from '@larkshift/domain/time/wallClock';
 
-import { buildEmployeeSearchQuery } from '@/services/employees.service';
+import { buildLeaversQuery } from '@/services/team.service';
 
 import { combineQueryResults, mapQueryResult, type QueryResult } from '../queries/queryResult';
 import { useLiveQuery } from '../queries/useLiveQuery';
 import { useSession } from '../session/useSession';
+import { useToday } from '../time/useCurrentTime';
 import { usePresence } from './usePresence';
 
-/** For HR: the live number of active employees in each status. */
-export function useCompanyPresence(): QueryResult<Record<ListedPresenceStatus, number>> {
+/** A leaver can keep planned shifts and leave. Two years is twice the longest repeat or request. */
+const LEAVER_LOOKBACK_DAYS = 731;
+
+/** For HR: the active employees in each status, live. It reads no active employee's record. */
+export function useCompanyPresence(): QueryResult<PresenceGroups> {
+  const { company } = useSession();
+  const date = addDaysToDate(useToday(), -LEAVER_LOOKBACK_DAYS);
+  const minDeactivatedAt = toInstant({ date, time: '00:00' }, company.timezone);
   const result = combineQueryResults({
     presenceById: usePresence(),
-    inactiveEmployees: useLiveQuery(
-      buildEmployeeSearchQuery(useSession().company.id, { searchText: '', group: 'deactivated' }),
-    ),
+    leavers: useLiveQuery(buildLeaversQuery(company.id, minDeactivatedAt)),
   });
 
-  return mapQueryResult(result, ({ presenceById, inactiveEmployees }) => {
-    const inactiveIds = new Set(inactiveEmployees.map(({ id }) => id));
-    const countEmployees = (status: ListedPresenceStatus): number =>
-      [...presenceById].filter(
-        ([id, presence]) => presence.status === status && !inactiveIds.has(id),
-      ).length;
-    return {
-      working: countEmployees('working'),
-      on_break: countEmployees('on_break'),
-      not_in: countEmployees('not_in'),
-      on_leave: countEmployees('on_leave'),
-    };
+  return mapQueryResult(result, ({ presenceById, leavers }) => {
+    const leaverIds = new Set(leavers.map(({ id }) => id));
+    const entries = [...presenceById].map(([employeeId, presence]) => ({ employeeId, presence }));
+    return groupByPresence(entries.filter(({ employeeId }) => !leaverIds.has(employeeId)));
   });
 }

@@ -2,7 +2,7 @@ import { groupByEmployee } from '@larkshift/domain/records/groupByEmployee';
 import { getPresence, type Presence } from '@larkshift/domain/shifts/getPresence';
 import { addDaysToDate } from '@larkshift/domain/time/calendarDates';
 
-import { buildTeamShiftsQuery } from '@/services/shifts.service';
+import { buildRunningShiftsQuery } from '@/services/shifts.service';
 import { buildApprovedRequestsQuery, buildClockStatesQuery } from '@/services/team.service';
 
 import { combineQueryResults, mapQueryResult, type QueryResult } from '../queries/queryResult';
@@ -15,14 +15,14 @@ import { useNow, useToday } from '../time/useCurrentTime';
  * employee with no clock state, shift or leave has no entry.
  */
 export function usePresence(employeeIds?: string[]): QueryResult<Map<string, Presence>> {
-  const companyId = useSession().company.id;
+  const { company } = useSession();
   const now = useNow();
   const today = useToday();
   const range = { startDate: addDaysToDate(today, -1), endDate: today };
   const result = combineQueryResults({
-    clockStates: useLiveQuery(buildClockStatesQuery(companyId, employeeIds)),
-    shifts: useLiveQuery(buildTeamShiftsQuery(companyId, range, employeeIds)),
-    requests: useLiveQuery(buildApprovedRequestsQuery(companyId, range, employeeIds)),
+    clockStates: useLiveQuery(buildClockStatesQuery(company.id, employeeIds)),
+    shifts: useLiveQuery(buildRunningShiftsQuery(company, today, employeeIds)),
+    requests: useLiveQuery(buildApprovedRequestsQuery(company.id, range, employeeIds)),
   });
 
   return mapQueryResult(result, (records) => {

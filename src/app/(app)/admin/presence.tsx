@@ -9,14 +9,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { Screen } from '@/components/ui/Screen';
 import { mapQueryResult } from '@/hooks/queries/queryResult';
-import { usePresenceList } from '@/hooks/team/usePresenceList';
+import { useCompanyPresence } from '@/hooks/team/useCompanyPresence';
 
 export default function PresenceScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
   const status = LISTED_PRESENCE_STATUSES.find((value) => value === params.status) ?? 'working';
-  const sections = mapQueryResult(usePresenceList(), (entries) => {
-    const items = entries.filter(({ presence }) => presence.status === status);
+  const sections = mapQueryResult(useCompanyPresence(), (groups) => {
+    const items = groups[status];
     const detail = t('common.personCount', { count: items.length });
     return [{ key: status, title: t(`team.presence.${status}`), detail, items }];
   });
@@ -25,7 +25,7 @@ export default function PresenceScreen(): ReactNode {
     <Screen title={t('team.presenceTitle')}>
       <GroupedList
         result={sections}
-        getKey={({ employee }) => employee.id}
+        getKey={({ employeeId }) => employeeId}
         renderRow={(entry) => <PresenceRow {...entry} />}
         header={
           <ChipGroup

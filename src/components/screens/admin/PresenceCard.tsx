@@ -63,11 +63,11 @@ export function PresenceCard(): ReactNode {
         </Card>
       }
     >
-      {(counts) => (
+      {(groups) => (
         <Card>
           <View style={styles.counts}>
             {LISTED_PRESENCE_STATUSES.map((status) => (
-              <PresenceCount key={status} status={status} count={counts[status]} />
+              <PresenceCount key={status} status={status} count={groups[status].length} />
             ))}
           </View>
         </Card>

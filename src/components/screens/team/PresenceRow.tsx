@@ -1,3 +1,4 @@
+import type { PresenceEntry } from '@larkshift/domain/shifts/groupByPresence';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,14 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { describeLeave } from '@/components/screens/shifts/describeLeave';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
+import { useLiveRecord } from '@/hooks/queries/useLiveQuery';
 import { useCenterNames } from '@/hooks/shifts/useCenterNames';
-import type { PresenceEntry } from '@/hooks/team/usePresenceList';
 import { useFormatters } from '@/hooks/time/useFormatters';
 
-export function PresenceRow({ employee, presence }: PresenceEntry): ReactNode {
+/** Reads its own employee, so that a virtualized list reads only the rows near the screen. */
+export function PresenceRow({ employeeId, presence }: PresenceEntry): ReactNode {
   const { t } = useTranslation();
   const { formatTime, formatTimeRange } = useFormatters();
   const getCenterName = useCenterNames();
+  const { data: employee, status } = useLiveRecord('employees', employeeId);
+  const fullName =
+    employee?.fullName ?? t(status === 'loading' ? 'common.loading' : 'team.nameUnavailable');
 
   const listDetails = (): string[] => {
     switch (presence.status) {
@@ -33,10 +38,11 @@ export function PresenceRow({ employee, presence }: PresenceEntry): ReactNode {
 
   return (
     <ListRow
-      leading={<Avatar fullName={employee.fullName} />}
-      title={employee.fullName}
+      leading={<Avatar fullName={employee?.fullName ?? ''} />}
+      title={fullName}
+      titleColor={employee ? 'text' : 'muted'}
       subtitle={listDetails().filter(Boolean).join(' · ')}
-      onPress={() => router.push({ pathname: '/history', params: { employeeId: employee.id } })}
+      onPress={() => router.push({ pathname: '/history', params: { employeeId } })}
     />
   );
 }
