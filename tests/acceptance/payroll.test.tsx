@@ -38,7 +38,8 @@ describe('Timesheets', () => {
       expect(await screen.findByLabelText(`${expectedDuration} worked`)).toBeOnTheScreen();
 
       await pressButton('Share monthly statement');
-      await waitFor(() => expect(localFiles.renderedHtml[0]).toContain(expectedDuration));
+      await waitFor(() => expect(localFiles.renderedHtml).toHaveLength(1));
+      expect(localFiles.renderedHtml[0].replaceAll('\u00a0', ' ')).toContain(expectedDuration);
     },
   );
 
