@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { MINUTE_MS } from '@larkshift/domain/time/durations';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 import { createPushGateway } from '@/adapters/createPushGateway';
@@ -42,6 +44,21 @@ function listMessages() {
   return findRecords('messages', { companyId: company.id });
 }
 
+/** Jest computes no layout, so this reports the sizes that the list would measure. */
+function scrollConversation({ contentHeight, offset }) {
+  const list = screen.getByLabelText('Conversation');
+  const viewport = { width: 390, height: 600 };
+  fireEvent(list, 'layout', { nativeEvent: { layout: viewport } });
+  fireEvent.scroll(list, {
+    nativeEvent: {
+      contentOffset: { x: 0, y: offset },
+      contentSize: { width: 390, height: contentHeight },
+      layoutMeasurement: viewport,
+    },
+  });
+  fireEvent(list, 'contentSizeChange', 390, contentHeight);
+}
+
 describe('messages', () => {
   test('shows a message as sending on a stalled connection, then as sent', async () => {
     const { backend } = await signInAs(company, employee);
@@ -69,15 +86,54 @@ describe('messages', () => {
     expect(await screen.findByRole('button', { name: 'Open form.pdf' })).toBeOnTheScreen();
   });
 
-  test('keeps the text when sending fails offline', async () => {
+  test('keeps a message that fails offline, and sends it on request after reconnecting', async () => {
     const { phone } = await signInAs(company, employee);
     await pressButton('Messages');
     await screen.findByText('No messages yet.');
     setOnline(phone, false);
     await enterText('Message HR', 'Keep this');
     await pressButton('Send');
-    await screen.findByText('You are offline');
+    await screen.findByText(/^You are offline, so this wasn’t sent/);
+    setOnline(phone, true);
+    await screen.findByText('You’re back online. Send your message again.');
+    await pressButton('Send');
+    await screen.findByText(/· Sent$/);
+    expect(await listMessages()).toMatchObject([{ body: 'Keep this' }]);
+  });
+
+  test('asks before the back button discards a draft', async () => {
+    await signInAs(company, employee);
+    await pressButton('Messages');
+    await enterText('Message HR', 'Keep this');
+    act(() => router.back());
+    await pressButton('Stay');
     expect(screen.getByLabelText('Message HR')).toHaveDisplayValue('Keep this');
+  });
+
+  test("closes only the open sheet on Android's back button", async () => {
+    await signInAs(company, employee);
+    await pressButton('Messages');
+    await pressButton('Attach a file');
+    fireEvent(await screen.findByText('Choose a file'), 'requestClose');
+    expect(screen.queryByText('Choose a file')).toBeNull();
+    expect(screen.getByLabelText('Message HR')).toBeOnTheScreen();
+  });
+
+  test('loads the second page when the user scrolls to the oldest loaded message', async () => {
+    const lastSentAt = Date.now();
+    for (let number = 1; number <= 31; number += 1) {
+      const sentAt = lastSentAt - (31 - number) * MINUTE_MS;
+      await createTestMessage(employee, { body: `Message ${number}`, sentAt });
+    }
+    await signInAs(company, employee);
+    await pressButton('Messages');
+    await screen.findByText('Message 31');
+    scrollConversation({ contentHeight: 2400, offset: 0 });
+    await screen.findByText('Message 2');
+    expect(screen.queryByText('Message 1')).toBeNull();
+
+    scrollConversation({ contentHeight: 2400, offset: 1800 });
+    expect(await screen.findByText('Message 1')).toBeOnTheScreen();
   });
 
   test('marks a thread read when HR opens it from the inbox', async () => {
@@ -140,14 +196,14 @@ describe('notifications', () => {
     await waitFor(() => expect(screen.queryAllByLabelText(/Unread$/).length).toBe(0));
   });
 
-  test('asks for permission only when the user presses Allow', async () => {
+  test('asks for permission only when the user presses the prompt', async () => {
     const phone = createTestPhone();
     phone.localNotifications.permission = 'undetermined';
     await signInAs(company, employee, { phone });
     openPath('/notifications');
     await screen.findByText('Turn on notifications');
     expect(phone.localNotifications.permission).toBe('undetermined');
-    await pressButton('Allow');
+    await pressButton(/^Turn on notifications/);
     await waitFor(() => expect(phone.localNotifications.permission).toBe('granted'));
   });
 
