@@ -22,8 +22,10 @@ const INCIDENTS: Partial<Record<PersonKey, Record<number, Incident>>> = {
   inmaculada: { 1: 'rejected' },
 };
 
+const REGULAR_TYPES: ClockEventType[] = ['in', 'break_start', 'break_end', 'out'];
+
 const INCIDENT_TYPES: Record<Incident, ClockEventType[]> = {
-  offline: ['in', 'break_start', 'break_end', 'out'],
+  offline: REGULAR_TYPES,
   missing_clock_out: ['in', 'break_start', 'break_end'],
   rejected: ['in', 'out'],
 };
@@ -45,12 +47,12 @@ function planTimes(shift: Shift, personIndex: number): Record<ClockEventType, nu
     return Math.round((minMinutes + variation * (maxMinutes - minMinutes)) * MINUTE_MS);
   };
   const breakStart = shift.start + 4 * HOUR_MS + varyMs(0, -40, 20);
-  const staysLate = getVariation(shift, personIndex * 5 + 4) > 0.88;
+  const hasOvertime = getVariation(shift, personIndex * 5 + 4) > 0.88;
   return {
     in: shift.start + varyMs(1, -7, 4),
     break_start: breakStart,
     break_end: breakStart + varyMs(2, 27, 35),
-    out: shift.end + (staysLate ? varyMs(3, 20, 55) : varyMs(3, -4, 7)),
+    out: shift.end + (hasOvertime ? varyMs(3, 20, 55) : varyMs(3, -4, 7)),
   };
 }
 
@@ -67,7 +69,7 @@ function planTaps(
   const position = { lat: center.lat + getVariation(shift, 1) / 2500, lng: center.lng };
   const reconnectDelayMs = incident && RECONNECT_DELAYS_MS[incident];
 
-  return INCIDENT_TYPES[incident ?? 'offline']
+  return (incident ? INCIDENT_TYPES[incident] : REGULAR_TYPES)
     .filter((type) => times[type] <= now)
     .map((type) => {
       const tappedAt = times[type];

@@ -81,10 +81,10 @@ function readSheetLayout(
       layout.rowCount = Math.max(layout.rowCount, rowIndex + 1);
       layout.columnCount = Math.max(layout.columnCount, columnIndex + 1);
       const formatCode = formatCodes[Number(cell.attributes.s ?? 0)];
-      layout.cells.set(`${rowIndex},${columnIndex}`, {
-        formatCode,
-        errorText: findErrorText(cell),
-      });
+      const errorText = findErrorText(cell);
+      if (formatCode || errorText) {
+        layout.cells.set(`${rowIndex},${columnIndex}`, { formatCode, errorText });
+      }
     }
   });
   return layout;
