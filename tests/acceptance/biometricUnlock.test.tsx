@@ -102,6 +102,8 @@ describe('a link that arrives while locked', () => {
   test('marks a document as opened only after the unlock', async () => {
     const { id } = await uploadTestDocument(hr, employee);
     openLink(`/documents/${id}`);
+    // The native header's title is a prop, which no role or text query finds.
+    await waitFor(() => screen.UNSAFE_getAllByProps({ title: 'May payslip' }));
     await waitForNextNotification();
     expect((await readRecord('documents', id)).openedAt).toBeNull();
 
