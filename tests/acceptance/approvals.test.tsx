@@ -127,6 +127,8 @@ test('going back ends the selection and stays on Approvals', async () => {
 
 test('a change of manager moves a pending request while the screen is open', async () => {
   const newManager = await createTestEmployee(company, { role: 'manager' });
+  // With a report, the empty state waits for a snapshot, so the listeners precede the write.
+  await createTestEmployee(company, { fullName: 'Amara Diallo', manager: newManager });
   await sendJuneVacation(employee);
   await openAs(newManager, '/team/approvals');
   await screen.findByText('All caught up');

@@ -37,7 +37,7 @@ export function ChangePasswordForm(): ReactNode {
 
   return (
     <FormScreen
-      title={t('account.password.title')}
+      title={t('account.password.formTitle')}
       submitLabel={t('account.password.submit')}
       successMessage={t('account.password.changed')}
       isDirty={formState.isDirty}

@@ -19,10 +19,13 @@ export function WorkedFigures({
   const differenceMinutes = workedMinutes - scheduledToDateMinutes;
   return (
     <View style={isLargeText ? styles.stack : styles.row}>
-      <Figure value={formatDuration(workedMinutes)} caption={t('history.worked')} />
+      {/* The View stops the total from shrinking, so the longer caption beside it wraps. */}
+      <View>
+        <Figure value={formatDuration(workedMinutes)} caption={t('history.worked')} />
+      </View>
       {scheduledToDateMinutes > 0 && (
         <Figure
-          align={isLargeText ? undefined : 'right'}
+          align="right"
           color={differenceMinutes < 0 ? 'warning' : 'success'}
           value={formatSignedDuration(differenceMinutes)}
           caption={t('history.againstScheduled', { minutes: scheduledToDateMinutes })}
@@ -34,5 +37,5 @@ export function WorkedFigures({
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  row: { flexDirection: 'row', columnGap: spacing.sm },
 });

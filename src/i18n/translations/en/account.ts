@@ -22,6 +22,7 @@ export const account = {
   },
   password: {
     title: 'Change password',
+    formTitle: 'Change password',
     current: 'Current password',
     new: 'New password',
     confirmation: 'Confirm new password',

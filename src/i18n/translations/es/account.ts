@@ -24,6 +24,7 @@ export const account: typeof en.account = {
   },
   password: {
     title: 'Cambiar contraseña',
+    formTitle: 'Contraseña',
     current: 'Contraseña actual',
     new: 'Contraseña nueva',
     confirmation: 'Repite la contraseña nueva',
