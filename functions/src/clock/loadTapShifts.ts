@@ -11,8 +11,8 @@ import { getCollection } from '../core/collections';
 import type { CallerContext } from '../core/context';
 import { createBatchLoader } from '../core/createBatchLoader';
 
-/** Firestore's limit on the operands of `in`. */
-const MAX_EMPLOYEES_PER_QUERY = 30;
+/** Several small queries run in parallel, and measure faster than one with 30 operands. */
+const MAX_EMPLOYEES_PER_QUERY = 5;
 
 /** A shift lasts at most a day on the wall clock, which a clock change can lengthen. */
 const MAX_SHIFT_DURATION_MS = 2 * DAY_MS;
@@ -43,7 +43,7 @@ async function queryShifts(
 
 const loadShiftDocuments = createBatchLoader(
   MAX_EMPLOYEES_PER_QUERY,
-  (db, lookups: readonly ShiftLookup[]) => {
+  (db: Firestore, lookups: readonly ShiftLookup[]) => {
     const queries = new Map<string, Promise<QueryDocumentSnapshot<Shift>[]>>();
     return Promise.all(
       lookups.map(async ({ employeeId, start, end }) => {

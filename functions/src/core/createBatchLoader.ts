@@ -1,23 +1,21 @@
 import DataLoader from 'dataloader';
-import type { Firestore } from 'firebase-admin/firestore';
 
-/** A stalled request delays the next batch by no more than this. */
-const MAX_BATCH_DELAY_MS = 100;
+/** A batch waits for the previous request to end, but no longer than this after it began. */
+const MAX_BATCH_DELAY_MS = 5;
 
-/** Returns one value per key, in order. */
-type LoadValues<Key, Value> = (db: Firestore, keys: readonly Key[]) => Promise<Value[]>;
+/** Returns one value per key, in order. An Error rejects the call for that key alone. */
+type LoadValues<Key, Value> = (keys: readonly Key[]) => Promise<(Value | Error)[]>;
 
 function createDataLoader<Key, Value>(
-  db: Firestore,
   maxBatchSize: number,
   loadValues: LoadValues<Key, Value>,
 ): DataLoader<Key, Value> {
   let previousRequest: Promise<unknown> = Promise.resolve();
-  const loadBatch = (keys: readonly Key[]): Promise<Value[]> => {
-    const request = loadValues(db, keys);
+  const loadBatch: LoadValues<Key, Value> = (keys) => {
+    const request = loadValues(keys);
     previousRequest = new Promise((resolve) => {
       const timer = setTimeout(resolve, MAX_BATCH_DELAY_MS);
-      request.then(resolve, resolve).finally(() => clearTimeout(timer));
+      void request.then(resolve, resolve).finally(() => clearTimeout(timer));
     });
     return request;
   };
@@ -29,17 +27,19 @@ function createDataLoader<Key, Value>(
 }
 
 /**
- * Merges the reads that an instance's concurrent calls make while one request is in flight into
- * the next request. Nothing is cached, so each value is read after its caller asked for it.
+ * Merges the keys that arrive for one `source` in quick succession into one request. A key that
+ * arrives alone is not delayed. Nothing is cached, so each value is loaded after its caller asked for it.
  */
-export function createBatchLoader<Key, Value>(
+export function createBatchLoader<Source extends object, Key, Value>(
   maxBatchSize: number,
-  loadValues: LoadValues<Key, Value>,
-): (db: Firestore, key: Key) => Promise<Value> {
-  const loaders = new WeakMap<Firestore, DataLoader<Key, Value>>();
-  return (db, key) => {
-    const loader = loaders.get(db) ?? createDataLoader(db, maxBatchSize, loadValues);
-    loaders.set(db, loader);
+  loadValues: (source: Source, keys: readonly Key[]) => Promise<(Value | Error)[]>,
+): (source: Source, key: Key) => Promise<Value> {
+  const loaders = new WeakMap<Source, DataLoader<Key, Value>>();
+  return (source, key) => {
+    const loader =
+      loaders.get(source) ??
+      createDataLoader<Key, Value>(maxBatchSize, (keys) => loadValues(source, keys));
+    loaders.set(source, loader);
     return loader.load(key);
   };
 }

@@ -3,7 +3,7 @@ import {
   type CollectionRecords,
   parseStoredRecord,
 } from '@larkshift/domain/records/collectionSchemas';
-import type { DocumentData, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { createBatchLoader } from './createBatchLoader';
 
@@ -14,31 +14,22 @@ export type RecordBatch = <Name extends CollectionName>(
   collectionName: Name,
 ) => CollectionRecords[Name][];
 
-const MAX_PATHS_PER_REQUEST = 300;
+const MAX_DOCUMENTS_PER_REQUEST = 300;
 
-/** Returns the fields at each path, and undefined for a missing document. */
-async function readDocuments(
-  db: Firestore,
-  paths: readonly string[],
-  transaction?: Transaction,
-): Promise<(DocumentData | undefined)[]> {
-  if (paths.length === 0) return [];
-  const distinctPaths = [...new Set(paths)];
-  const snapshots = await (transaction ?? db).getAll(...distinctPaths.map((path) => db.doc(path)));
-  const fieldsByPath = new Map(
-    distinctPaths.map((path, index) => [path, snapshots[index]?.data()]),
-  );
-  return paths.map((path) => fieldsByPath.get(path));
-}
-
-const loadDocument = createBatchLoader<string, DocumentData | undefined>(
-  MAX_PATHS_PER_REQUEST,
-  readDocuments,
+/** Resolves to undefined for a missing document. */
+const loadDocument = createBatchLoader(
+  MAX_DOCUMENTS_PER_REQUEST,
+  async (reader: Firestore | Transaction, references: readonly DocumentReference[]) => {
+    const referencesByPath = new Map(references.map((reference) => [reference.path, reference]));
+    const snapshots = await reader.getAll(...referencesByPath.values());
+    const fieldsByPath = new Map(snapshots.map((snapshot) => [snapshot.ref.path, snapshot.data()]));
+    return references.map(({ path }) => fieldsByPath.get(path));
+  },
 );
 
 /**
- * Reads records of several collections in one request. Repeated and absent ids are skipped.
- * Outside a transaction, concurrent calls share the request.
+ * Reads records of several collections in one request, which concurrent calls share. Repeated and
+ * absent ids are skipped.
  */
 export async function loadRecordBatch(
   db: Firestore,
@@ -48,10 +39,11 @@ export async function loadRecordBatch(
   const keys = Object.entries(idsByCollection).flatMap(([collectionName, ids]) =>
     [...new Set(ids)].flatMap((id) => (id ? { collectionName, id } : [])),
   );
-  const paths = keys.map(({ collectionName, id }) => `${collectionName}/${id}`);
-  const documents = await (transaction
-    ? readDocuments(db, paths, transaction)
-    : Promise.all(paths.map((path) => loadDocument(db, path))));
+  const documents = await Promise.all(
+    keys.map(({ collectionName, id }) =>
+      loadDocument(transaction ?? db, db.collection(collectionName).doc(id)),
+    ),
+  );
   return (collectionName) =>
     keys.flatMap((key, index) => {
       const storedFields = key.collectionName === collectionName && documents[index];
