@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DocumentList } from '@/components/screens/documents/DocumentList';
+import { DocumentSearch } from '@/components/screens/documents/DocumentSearch';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useOwnDocuments } from '@/hooks/documents/useOwnDocuments';
 
@@ -14,7 +14,7 @@ export default function DocumentsScreen(): ReactNode {
       title={t('common.tabs.documents')}
       eyebrow={count > 0 ? t('documents.newCount', { count }) : t('documents.subtitle')}
     >
-      <DocumentList result={result} />
+      <DocumentSearch result={result} />
     </TabScreen>
   );
 }

@@ -1,41 +1,52 @@
-import type { DocumentType, EmployeeDocument } from '@larkshift/domain/documents/employeeDocument';
-import { type ReactNode, useState } from 'react';
+import type { DocumentFilter } from '@larkshift/domain/documents/documentSearch';
+import type { EmployeeDocument } from '@larkshift/domain/documents/employeeDocument';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 
 import { EmptyState, NoResults } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
-import { SearchField } from '@/components/ui/SearchField';
-import { useDocumentSearch } from '@/hooks/documents/useDocumentSearch';
 import { useDocumentSections } from '@/hooks/documents/useDocumentSections';
 import { useOfflineFileUrls } from '@/hooks/files/useFileCache';
-import type { QueryResult } from '@/hooks/queries/queryResult';
+import type { PagedQueryResult } from '@/hooks/queries/usePagedQuery';
 
+import { DocumentFilterFields } from './DocumentFilterFields';
 import { DocumentRow } from './DocumentRow';
-import { DocumentTypeFilter } from './DocumentTypeFilter';
 
-export function DocumentList({ result }: { result: QueryResult<EmployeeDocument[]> }): ReactNode {
+interface DocumentListProps {
+  matches: PagedQueryResult<EmployeeDocument>;
+  hasDocuments: boolean;
+  onFilterChange: (filter: DocumentFilter) => void;
+}
+
+function hasSameContent(previous: DocumentListProps, next: DocumentListProps): boolean {
+  return (
+    previous.hasDocuments === next.hasDocuments &&
+    previous.matches.status === next.matches.status &&
+    previous.matches.hasMore === next.matches.hasMore &&
+    shallow(previous.matches.data, next.matches.data)
+  );
+}
+
+/** Memoized, because most keystrokes of a search leave the matches as they are. */
+export const DocumentList = memo(function DocumentList({
+  matches,
+  hasDocuments,
+  onFilterChange,
+}: DocumentListProps): ReactNode {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const [type, setType] = useState<DocumentType | null>(null);
-  const matches = useDocumentSearch(result, { searchText, type });
-  const sections = useDocumentSections(matches);
   const offlineUrls = useOfflineFileUrls() ?? [];
   return (
     <GroupedList
-      result={sections}
+      result={useDocumentSections(matches)}
       getKey={(document) => document.id}
       renderRow={(document) => (
         <DocumentRow document={document} isOnPhone={offlineUrls.includes(document.fileUrl)} />
       )}
       onEndReached={matches.loadMore}
-      header={
-        <>
-          <SearchField label={t('documents.search')} value={searchText} onChange={setSearchText} />
-          <DocumentTypeFilter value={type} onChange={setType} />
-        </>
-      }
+      header={<DocumentFilterFields onChange={onFilterChange} />}
       empty={
-        result.data?.length ? (
+        hasDocuments ? (
           <NoResults />
         ) : (
           <EmptyState
@@ -47,4 +58,4 @@ export function DocumentList({ result }: { result: QueryResult<EmployeeDocument[
       }
     />
   );
-}
+}, hasSameContent);
