@@ -15,7 +15,7 @@ export async function startPreviewStack(): Promise<string> {
   await assertPortsFree([PREVIEW_PORT]);
   await Promise.all([
     startTestEmulators(),
-    execa('expo', ['export', '--platform', 'web'], {
+    execa('expo', ['export', '--platform', 'web', '--source-maps'], {
       cwd: 'dev/preview',
       env: { ...process.env, ...EXPO_ENVIRONMENT },
       preferLocal: true,
