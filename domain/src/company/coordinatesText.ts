@@ -29,6 +29,6 @@ export function parseCoordinates(text: string): Coordinates | null {
 }
 
 /** Six decimals resolve about 0.1 m. */
-export function formatCoordinates({ lat, lng }: Coordinates): string {
+export function formatLatLng({ lat, lng }: Coordinates): string {
   return [lat, lng].map((degrees) => Number(degrees.toFixed(6))).join(', ');
 }

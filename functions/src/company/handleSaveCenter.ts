@@ -1,7 +1,7 @@
 import type { AuditValues } from '@larkshift/domain/audit/auditEntry';
 import { selectChangedValues } from '@larkshift/domain/audit/selectChangedValues';
 import type { Center } from '@larkshift/domain/company/center';
-import { formatCoordinates } from '@larkshift/domain/company/coordinatesText';
+import { formatLatLng } from '@larkshift/domain/company/coordinatesText';
 
 import { appendAuditEntry } from '../audit/appendAuditEntry';
 import { getCollection } from '../core/collections';
@@ -9,7 +9,7 @@ import type { CallerContext } from '../core/context';
 import { loadSettingForSave } from './loadSettingForSave';
 
 function getAuditValues(center: Center): AuditValues {
-  return { name: center.name, coordinates: formatCoordinates(center), radiusM: center.radiusM };
+  return { name: center.name, coordinates: formatLatLng(center), radiusM: center.radiusM };
 }
 
 export async function handleSaveCenter(

@@ -5,10 +5,7 @@ import { NotificationList } from '@/components/screens/notifications/Notificatio
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { showError } from '@/hooks/feedback/outcomeFeedback';
-import {
-  useMarkNotificationsRead,
-  useUnreadNotifications,
-} from '@/hooks/notifications/useNotifications';
+import { useMarkNotificationsRead, useUnreadNotifications } from '@/hooks/notifications/useInbox';
 
 export default function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();

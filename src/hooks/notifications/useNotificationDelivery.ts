@@ -12,7 +12,7 @@ import { useSession } from '../session/useSession';
 import { useDependencies } from '../useDependencies';
 import { describeNotification } from './describeNotification';
 import { getNotificationPath, openNotificationPath } from './notificationPaths';
-import { useUnreadNotifications } from './useNotifications';
+import { useUnreadNotifications } from './useInbox';
 
 function useDeviceRegistration(): void {
   const { pushGateway } = useDependencies();

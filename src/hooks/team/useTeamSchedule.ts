@@ -16,14 +16,14 @@ import { useSession } from '../session/useSession';
 import { type SchedulePeriod, useSchedulePeriod } from './useSchedulePeriod';
 import { type TeamPage, useTeamPage } from './useTeamPage';
 
-export interface TeamMember extends ScheduleRecords {
+export interface MemberSchedule extends ScheduleRecords {
   employee: Employee;
 }
 
 interface CenterGroup {
   /** Null for the members with no default center and no shift. */
   center: { id: string; name: string } | null;
-  members: TeamMember[];
+  members: MemberSchedule[];
 }
 
 export interface TeamSchedule {

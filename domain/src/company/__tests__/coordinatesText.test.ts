@@ -1,5 +1,5 @@
 import { centerFormSchema } from '../centerForm';
-import { formatCoordinates, parseCoordinates } from '../coordinatesText';
+import { formatLatLng, parseCoordinates } from '../coordinatesText';
 
 test.each([
   '39.4486, -0.3262',
@@ -27,7 +27,7 @@ test.each(['', '39.4486', '39,44', '91, 0', '0, 181', 'Valencia', '1, 2, 3', '1e
 );
 
 test('formats six decimals at most', () => {
-  expect(formatCoordinates({ lat: 39.44861234, lng: -3 })).toBe('39.448612, -3');
+  expect(formatLatLng({ lat: 39.44861234, lng: -3 })).toBe('39.448612, -3');
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { DocumentSearch } from '@/components/screens/documents/DocumentSearch';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useOwnDocuments } from '@/hooks/documents/useOwnDocuments';
 
-export default function DocumentsScreen(): ReactNode {
+export default function DocumentsTab(): ReactNode {
   const { t } = useTranslation();
   const result = useOwnDocuments();
   const count = result.data?.filter((document) => document.openedAt === null).length ?? 0;

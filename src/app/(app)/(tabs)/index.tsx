@@ -11,7 +11,7 @@ import { useToday } from '@/hooks/time/useCurrentTime';
 import { useFormatters } from '@/hooks/time/useFormatters';
 import { capitalizeText } from '@/i18n/formatters';
 
-export default function ClockScreen(): ReactNode {
+export default function ClockTab(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [firstName] = useSession().employee.fullName.split(' ');

@@ -9,7 +9,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useSession } from '@/hooks/session/useSession';
 
-export default function ProfileScreen(): ReactNode {
+export default function ProfileTab(): ReactNode {
   const { fullName, position } = useSession().employee;
   return (
     <TabScreen

@@ -12,7 +12,7 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { useSession } from '@/hooks/session/useSession';
 import { useToday } from '@/hooks/time/useCurrentTime';
 
-export default function RequestsScreen(): ReactNode {
+export default function RequestsTab(): ReactNode {
   const { t } = useTranslation();
   const { employee } = useSession();
   const currentYear = getDateYear(useToday());

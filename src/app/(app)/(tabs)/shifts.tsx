@@ -17,7 +17,7 @@ function Schedules({ linkedDate }: { linkedDate: string | undefined }): ReactNod
   );
 }
 
-export default function ShiftsScreen(): ReactNode {
+export default function ShiftsTab(): ReactNode {
   const { date } = useScheduleParams();
   // The tab stays mounted, so a notification's date resets it through the key.
   return <Schedules key={date} linkedDate={date} />;

@@ -6,7 +6,7 @@ import { useClockSelection } from '@/hooks/clock/useClockSelection';
 
 import { ClockControls } from './ClockControls';
 import { ClockProblems } from './ClockProblems';
-import { ClockSkeleton } from './ClockSkeleton';
+import { ClockTabSkeleton } from './ClockTabSkeleton';
 import { DayEntries } from './DayEntries';
 import { SelectionCards } from './SelectionCards';
 import { SyncNotices } from './SyncNotices';
@@ -16,7 +16,7 @@ import { TimerCard } from './TimerCard';
 export function ClockSections(): ReactNode {
   const day = useClockDay();
   const selection = useClockSelection(day);
-  if (day.isLoading) return <ClockSkeleton />;
+  if (day.isLoading) return <ClockTabSkeleton />;
   return (
     <>
       <TimerCard day={day} />

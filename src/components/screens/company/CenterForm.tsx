@@ -1,7 +1,7 @@
 import type { Center } from '@larkshift/domain/company/center';
 import { centerFormSchema } from '@larkshift/domain/company/centerForm';
 import { removeCenterContract, saveCenterContract } from '@larkshift/domain/company/contracts';
-import { formatCoordinates } from '@larkshift/domain/company/coordinatesText';
+import { formatLatLng } from '@larkshift/domain/company/coordinatesText';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -30,7 +30,7 @@ export function CenterForm({ center }: { center?: Center }): ReactNode {
   const removal = useCallableMutation(removeCenterContract);
   const { control, handleSubmit, setValue, formState } = useSchemaForm(centerFormSchema, {
     name: center?.name ?? '',
-    coordinates: center ? formatCoordinates(center) : '',
+    coordinates: center ? formatLatLng(center) : '',
     radiusM: String(center?.radiusM ?? DEFAULT_RADIUS_M),
   });
   const radiusText = useWatch({ control, name: 'radiusM' });
@@ -70,7 +70,7 @@ export function CenterForm({ center }: { center?: Center }): ReactNode {
         maxLength={100}
       />
       <CurrentLocationButton
-        onLocate={(fix) => setValue('coordinates', formatCoordinates(fix), USER_EDIT)}
+        onLocate={(fix) => setValue('coordinates', formatLatLng(fix), USER_EDIT)}
       />
       <FormTextField
         control={control}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMessagesLink } from '@/hooks/messages/useMessagesLink';
 import { formatUnreadLabel } from '@/hooks/notifications/formatUnreadLabel';
-import { useUnreadNotifications } from '@/hooks/notifications/useNotifications';
+import { useUnreadNotifications } from '@/hooks/notifications/useInbox';
 
 /** For the `actions` of a TabScreen. */
 export function InboxButtons(): ReactNode {

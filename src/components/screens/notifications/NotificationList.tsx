@@ -8,7 +8,7 @@ import { GroupedList, type ListSection } from '@/components/ui/GroupedList';
 import { mapQueryResult } from '@/hooks/queries/queryResult';
 import { useFormatDay } from '@/hooks/notifications/useFormatDay';
 import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
-import { useNotifications } from '@/hooks/notifications/useNotifications';
+import { useInbox } from '@/hooks/notifications/useInbox';
 import { useSession } from '@/hooks/session/useSession';
 
 import { NotificationPrompt } from './NotificationPrompt';
@@ -19,7 +19,7 @@ export function NotificationList(): ReactNode {
   const { timezone } = useSession().company;
   const { permission = 'granted' } = useNotificationPermission();
   const formatDay = useFormatDay();
-  const result = useNotifications();
+  const result = useInbox();
 
   function groupByDate(notifications: Notification[]): ListSection<Notification>[] {
     const sections: ListSection<Notification>[] = [];

@@ -11,7 +11,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useCenters } from '@/hooks/company/useCompanyRecords';
-import { type TeamMember, useTeamSchedule } from '@/hooks/team/useTeamSchedule';
+import { type MemberSchedule, useTeamSchedule } from '@/hooks/team/useTeamSchedule';
 import { formatDuration } from '@/i18n/formatters';
 
 import { NoCenters } from './NoCenters';
@@ -31,7 +31,7 @@ export function CompanyPlanner(): ReactNode {
     );
   }
 
-  const getStatus = (member: TeamMember): MemberStatus | null => {
+  const getStatus = (member: MemberSchedule): MemberStatus | null => {
     const minutes = sumScheduledMinutes(
       listDates(range).map((day) => buildScheduleDay(day, member)),
     );

@@ -20,7 +20,7 @@ import { CardHeading } from '@/components/ui/CardHeading';
 import { PressableRow } from '@/components/ui/PressableRow';
 import { useCenterNames } from '@/hooks/shifts/useCenterNames';
 import type { SchedulePeriod } from '@/hooks/team/useSchedulePeriod';
-import type { TeamMember } from '@/hooks/team/useTeamSchedule';
+import type { MemberSchedule } from '@/hooks/team/useTeamSchedule';
 import { useFormatters } from '@/hooks/time/useFormatters';
 import type { Tone } from '@/styles/colors';
 
@@ -34,7 +34,7 @@ export interface MemberStatus {
 }
 
 interface TeamMemberRowProps {
-  member: TeamMember;
+  member: MemberSchedule;
   groupCenterId: string | null;
   period: SchedulePeriod;
   today: string;

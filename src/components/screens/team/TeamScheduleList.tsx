@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, NoResults } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { mapQueryResult } from '@/hooks/queries/queryResult';
-import type { TeamMember, TeamSchedule } from '@/hooks/team/useTeamSchedule';
+import type { MemberSchedule, TeamSchedule } from '@/hooks/team/useTeamSchedule';
 import { useToday } from '@/hooks/time/useCurrentTime';
 
 import { PeriodCard } from './PeriodCard';
@@ -13,7 +13,7 @@ import { type MemberStatus, TeamMemberRow } from './TeamMemberRow';
 
 interface TeamScheduleListProps {
   schedule: TeamSchedule;
-  getStatus: (member: TeamMember) => MemberStatus | null;
+  getStatus: (member: MemberSchedule) => MemberStatus | null;
   onPressMember: (employeeId: string) => void;
 }
 

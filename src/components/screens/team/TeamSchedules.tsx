@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { combineQueryResults, mapQueryResult } from '@/hooks/queries/queryResult';
 import { usePresence } from '@/hooks/team/usePresence';
-import { type TeamMember, useTeamSchedule } from '@/hooks/team/useTeamSchedule';
+import { type MemberSchedule, useTeamSchedule } from '@/hooks/team/useTeamSchedule';
 import { useToday } from '@/hooks/time/useCurrentTime';
 import { useFormatters } from '@/hooks/time/useFormatters';
 import type { Tone } from '@/styles/colors';
@@ -32,10 +32,10 @@ export function TeamSchedules({ teamSwitch }: { teamSwitch: ReactNode }): ReactN
     groups: schedule.groups,
     presenceById: usePresence(schedule.employeeIds),
   });
-  const findPresence = ({ employee }: TeamMember): Presence | undefined =>
+  const findPresence = ({ employee }: MemberSchedule): Presence | undefined =>
     result.data?.presenceById.get(employee.id);
 
-  const getStatus = (member: TeamMember): MemberStatus | null => {
+  const getStatus = (member: MemberSchedule): MemberStatus | null => {
     const presence = findPresence(member);
     if (!presence || presence.status === 'off') return null;
     if (presence.status === 'starts_later') {

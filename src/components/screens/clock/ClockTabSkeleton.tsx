@@ -10,7 +10,7 @@ import { radius, spacing } from '@/styles/tokens';
 import { useButtonDiameters } from './useButtonDiameters';
 
 /** Has the heights of TimerCard and SelectionCards, so that the button appears over its placeholder. */
-export function ClockSkeleton(): ReactNode {
+export function ClockTabSkeleton(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const diameter = useButtonDiameters().primary;

@@ -11,7 +11,7 @@ import { type PagedQueryResult, usePagedQuery } from '../queries/usePagedQuery';
 import { type ServerMutation, useServerMutation } from '../queries/useServerMutation';
 import { useSession } from '../session/useSession';
 
-export function useNotifications(): PagedQueryResult<Notification> {
+export function useInbox(): PagedQueryResult<Notification> {
   return usePagedQuery(buildNotificationsQuery(useSession().employee.id));
 }
 
