@@ -41,23 +41,31 @@ async function queryShifts(
   return snapshot.docs;
 }
 
-const loadShiftDocuments = createBatchLoader(
-  MAX_EMPLOYEES_PER_QUERY,
-  (db: Firestore, lookups: readonly ShiftLookup[]) => {
-    const queries = new Map<string, Promise<QueryDocumentSnapshot<Shift>[]>>();
-    return Promise.all(
-      lookups.map(async ({ employeeId, start, end }) => {
-        const key = `${start} ${end}`;
-        const employeeIds = lookups
-          .filter((lookup) => lookup.start === start && lookup.end === end)
-          .map((lookup) => lookup.employeeId);
-        const query = queries.get(key) ?? queryShifts(db, employeeIds, { start, end });
-        queries.set(key, query);
-        return (await query).filter((document) => document.get('employeeId') === employeeId);
-      }),
-    );
-  },
-);
+function getIntervalKey({ start, end }: Interval): string {
+  return `${start} ${end}`;
+}
+
+/** Runs one query per distinct interval, and returns each lookup's documents. */
+async function queryLookups(
+  db: Firestore,
+  lookups: readonly ShiftLookup[],
+): Promise<QueryDocumentSnapshot<Shift>[][]> {
+  const intervalsByKey = new Map(lookups.map((lookup) => [getIntervalKey(lookup), lookup]));
+  const queries = [...intervalsByKey].map(async ([key, interval]) => {
+    const employeeIds = lookups
+      .filter((lookup) => getIntervalKey(lookup) === key)
+      .map(({ employeeId }) => employeeId);
+    return [key, await queryShifts(db, employeeIds, interval)] as const;
+  });
+  const documentsByKey = new Map(await Promise.all(queries));
+  return lookups.map((lookup) =>
+    (documentsByKey.get(getIntervalKey(lookup)) ?? []).filter(
+      (document) => document.get('employeeId') === lookup.employeeId,
+    ),
+  );
+}
+
+const loadShiftDocuments = createBatchLoader(MAX_EMPLOYEES_PER_QUERY, queryLookups);
 
 /** Returns the caller's shifts that a tap at one of `times` can belong to. */
 export async function loadTapShifts(
