@@ -127,6 +127,10 @@ service cloud.firestore {
       allow read: if isOwnerManagerOrHr(resource.data);
     }
 
+    match /presences/{id} {
+      allow read: if isHr(resource.data.companyId);
+    }
+
     match /workDays/{id} {
       allow read: if isOwnerManagerOrHr(resource.data);
     }

@@ -7,6 +7,7 @@ export * from './employees';
 export * from './files';
 export * from './holidays';
 export * from './messages';
+export * from './presence';
 export * from './requests';
 export * from './shifts';
 export * from './timesheets';

@@ -32,11 +32,10 @@ export function buildShiftsFromDateQuery(
   };
 }
 
-/** Without `employeeIds` it selects the whole company, which only HR can read. */
 export function buildTeamShiftsQuery(
   companyId: string,
   range: DateRange,
-  employeeIds?: string[],
+  employeeIds: string[],
 ): RecordQuery<'shifts'> {
   return {
     collectionName: 'shifts',
@@ -50,7 +49,7 @@ export function buildTeamShiftsQuery(
 export function buildRunningShiftsQuery(
   { id: companyId, timezone }: Pick<Company, 'id' | 'timezone'>,
   date: string,
-  employeeIds?: string[],
+  employeeIds: string[],
 ): RecordQuery<'shifts'> {
   const range = { startDate: addDaysToDate(date, -1), endDate: date };
   const query = buildTeamShiftsQuery(companyId, range, employeeIds);

@@ -30,19 +30,17 @@ export function buildTeamMembersQuery(
   return { collectionName: 'employees', filters, order: ['sortName', 'asc'] };
 }
 
-/** Without `employeeIds` it selects the whole company, which only HR can read. */
 export function buildClockStatesQuery(
   companyId: string,
-  employeeIds?: string[],
+  employeeIds: string[],
 ): RecordQuery<'clockStates'> {
   return { collectionName: 'clockStates', filters: [['companyId', '==', companyId]], employeeIds };
 }
 
-/** Without `employeeIds` it selects the whole company, which only HR can read. */
 export function buildApprovedRequestsQuery(
   companyId: string,
   range: DateRange,
-  employeeIds?: string[],
+  employeeIds: string[],
 ): RecordQuery<'requests'> {
   return {
     collectionName: 'requests',
@@ -52,18 +50,5 @@ export function buildApprovedRequestsQuery(
       ...buildRequestRangeFilters(range),
     ],
     employeeIds,
-  };
-}
-
-export function buildLeaversQuery(
-  companyId: string,
-  minDeactivatedAt: number,
-): RecordQuery<'employees'> {
-  return {
-    collectionName: 'employees',
-    filters: [
-      ['companyId', '==', companyId],
-      ['deactivatedAt', '>=', new Date(minDeactivatedAt)],
-    ],
   };
 }

@@ -1,11 +1,13 @@
-import { DAY_MS, HOUR_MS } from '@larkshift/domain/time/durations';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@larkshift/domain/time/durations';
 import { screen } from '@testing-library/react-native';
 
 import {
+  buildTestEmployee,
   createTestCenter,
   createTestCompany,
   createTestEmployee,
   createTestShift,
+  saveRecord,
 } from '../../dev/fixtures/records';
 import { getTimezoneAtHour } from '../support/getTimezoneAtHour';
 import { recordClockDay } from '../support/recordClockDay';
@@ -68,4 +70,40 @@ test('removes a person from the list when they clock in', async () => {
   await screen.findByText('2 people');
   await recordClockDay(employee, [{ type: 'in', at: Date.now() }]);
   expect(await screen.findByText('1 person')).toBeOnTheScreen();
+});
+
+test('adds a person to the list at the start of their shift', async () => {
+  await openPresence('not_in');
+  await screen.findByText('Nobody is late');
+  const start = Date.now() + 4 * SECOND_MS;
+  const fields = { employeeId: employee.id, centerId: center.id, start, end: start + HOUR_MS };
+  await createTestShift(company, fields);
+  await screen.findByRole('button', { name: /^Lucía Moreno/ });
+  expect(Date.now()).toBeGreaterThanOrEqual(start);
+});
+
+test('leaves out a person whose shift starts later', async () => {
+  const colleague = await createTestEmployee(company, { fullName: 'Ana Gil' });
+  await createRunningShift(employee, 1);
+  await createRunningShift(colleague, -1);
+  await openPresence('not_in');
+  await screen.findByRole('button', { name: /^Lucía Moreno/ });
+  expect(screen.queryByText('Ana Gil')).toBeNull();
+});
+
+test('lists the longest overdue person first', async () => {
+  const colleague = await createTestEmployee(company, { fullName: 'Ana Gil' });
+  await createRunningShift(employee, 2);
+  await createRunningShift(colleague, 1);
+  await openPresence('not_in');
+  await screen.findByRole('button', { name: /^Ana Gil/ });
+  expect(screen.getAllByText(/^(Ana Gil|Lucía Moreno)$/)[0]).toHaveTextContent('Lucía Moreno');
+});
+
+test('counts the people beyond the first page', async () => {
+  for (let index = 0; index < 35; index += 1) {
+    await createRunningShift(await saveRecord('employees', buildTestEmployee(company)), 1);
+  }
+  await openPresence('not_in');
+  expect(await screen.findByText('35 people')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import type { Activity } from '../company/activity';
 import type { Center } from '../company/center';
 import type { Company } from '../company/company';
 import type { Employee } from '../employees/employee';
-import type { Shift } from '../shifts/shift';
+import type { ShiftSummary } from '../shifts/shift';
 import { resolveSessionSchedule, type SessionFields } from './clockTransitions';
 import type { ClockTap } from './contracts';
 import {
@@ -16,7 +16,7 @@ import { findShiftAt } from './resolveWorkDate';
 export interface ClockSettings {
   company: Pick<Company, 'allocateByCenter' | 'locationPolicy' | 'timezone'>;
   employee: Pick<Employee, 'id' | 'companyId' | 'defaultCenterId'>;
-  shifts: Shift[];
+  shifts: ShiftSummary[];
   centers: Center[];
   activities: Activity[];
 }

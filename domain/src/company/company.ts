@@ -19,6 +19,8 @@ export const companySchema = z.object({
   allocateByCenter: z.boolean(),
   locationPolicy: z.enum(['off', 'flag', 'block']),
   timezone: z.string(),
+  /** True when the buckets hold every shift. Shifts from before version 1.2.0 need a rebuild. */
+  hasShiftBuckets: z.boolean().default(false),
 });
 export type Company = z.infer<typeof companySchema>;
 

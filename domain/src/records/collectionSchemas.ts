@@ -12,9 +12,11 @@ import { employeeSchema } from '../employees/employee';
 import { holidaySchema } from '../holidays/holiday';
 import { messageSchema, messageThreadSchema } from '../messages/message';
 import { deviceTokenSchema, notificationSchema } from '../notifications/notification';
+import { presenceRecordSchema } from '../presence/presenceRecord';
 import { leaveBalanceSchema } from '../requests/leaveBalance';
 import { employeeRequestSchema } from '../requests/employeeRequest';
 import { shiftSchema } from '../shifts/shift';
+import { shiftBucketSchema } from '../shifts/shiftBucket';
 import { payrollPeriodSchema } from '../timesheets/payrollPeriod';
 import { timesheetSchema } from '../timesheets/timesheet';
 import { fromStoredFields } from './storedFields';
@@ -36,8 +38,10 @@ const schemas = {
   messageThreads: messageThreadSchema,
   notifications: notificationSchema,
   payrollPeriods: payrollPeriodSchema,
+  presences: presenceRecordSchema,
   rejectedClockEvents: rejectedClockEventSchema,
   requests: employeeRequestSchema,
+  shiftBuckets: shiftBucketSchema,
   shifts: shiftSchema,
   timesheets: timesheetSchema,
   workDays: workDaySchema,

@@ -22,3 +22,13 @@ export const shiftSchema = employeeRecordSchema.extend({
   seriesId: idSchema.nullable(),
 });
 export type Shift = z.infer<typeof shiftSchema>;
+
+/** The fields that clocking and presence depend on. */
+export const shiftSummarySchema = shiftSchema.pick({
+  id: true,
+  centerId: true,
+  date: true,
+  start: true,
+  end: true,
+});
+export type ShiftSummary = z.infer<typeof shiftSummarySchema>;

@@ -1,12 +1,17 @@
 import { type ClockSettings, rankClockInCenterIds } from '@larkshift/domain/clock/planClockIn';
 import type { StampedTap } from '@larkshift/domain/clock/stampClockTap';
 import type { Center } from '@larkshift/domain/company/center';
+import type { Company } from '@larkshift/domain/company/company';
 import { ViolationError } from '@larkshift/domain/violations/violation';
 
 import { getCollection, listRecords } from '../core/collections';
 import type { CallerContext } from '../core/context';
 import { loadRecordBatch } from '../core/loadRecordBatch';
-import { loadTapShifts } from './loadTapShifts';
+import { loadBucketShifts, queryShifts } from '../shifts/shiftLookups';
+
+export interface StoredClockSettings extends ClockSettings {
+  company: Company;
+}
 
 /** Reads all of the company's centers only when the highest-ranked one cannot be used. */
 async function loadCenters(
@@ -34,22 +39,22 @@ async function loadCenters(
 export async function loadClockSettings(
   context: CallerContext,
   taps: StampedTap[],
-): Promise<ClockSettings> {
+): Promise<StoredClockSettings> {
   const { db, caller: employee } = context;
   const clockIns = taps.filter((tap) => tap.type === 'in');
-  const [shifts, batch] = await Promise.all([
-    loadTapShifts(
-      context,
-      taps.map(({ at }) => at),
-    ),
+  const shiftLookup = { employeeId: employee.id, times: taps.map(({ at }) => at) };
+  // One request, so the buckets are read before the company says whether they are complete.
+  const [batch, bucketShifts] = await Promise.all([
     loadRecordBatch(db, {
       companies: [employee.companyId],
       centers: clockIns.map((tap) => tap.centerId),
       activities: clockIns.map((tap) => tap.activityId),
     }),
+    loadBucketShifts(db, shiftLookup),
   ]);
   const [company] = batch('companies');
   if (!company) throw new ViolationError('not_found', { collectionName: 'companies' });
+  const shifts = company.hasShiftBuckets ? bucketShifts : await queryShifts(db, shiftLookup);
   return {
     company,
     employee,

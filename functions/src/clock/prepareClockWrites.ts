@@ -2,17 +2,19 @@ import type { ClockEvent } from '@larkshift/domain/clock/clockEvent';
 import type { ClockResult } from '@larkshift/domain/clock/contracts';
 import { decideClockEvents } from '@larkshift/domain/clock/decideClockEvents';
 import { applyExpiriesToEvent, type EarlyExpiry } from '@larkshift/domain/clock/earlyExpiry';
-import type { ClockSettings } from '@larkshift/domain/clock/planClockIn';
 import type { StampedTap } from '@larkshift/domain/clock/stampClockTap';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { getCollection, listRecords } from '../core/collections';
 import type { CallerContext } from '../core/context';
+import { calculatePresence } from '../presence/calculatePresence';
+import { writePresence } from '../presence/presenceWrites';
 import { loadClockRecords } from './loadClockRecords';
+import type { StoredClockSettings } from './loadClockSettings';
 
 export interface ClockCall {
   context: CallerContext;
-  settings: ClockSettings;
+  settings: StoredClockSettings;
   taps: StampedTap[];
 }
 
@@ -41,11 +43,13 @@ export async function prepareClockWrites(
   { context, settings, taps }: ClockCall,
   transaction: Transaction,
 ): Promise<() => ClockResult[]> {
-  const { db } = context;
+  const { db, caller: employee } = context;
   const records = await loadClockRecords(context, transaction, settings, taps);
   const decision = decideClockEvents(records, taps);
   const { results, newResults, changedWorkDays, changedState, earlyExpiries } = decision;
   const expiredEvents = await loadExpiredEvents(context, transaction, earlyExpiries);
+  const presenceOwner = { company: settings.company, employee, clockState: changedState };
+  const presence = changedState && (await calculatePresence(context, transaction, presenceOwner));
 
   return () => {
     for (const event of expiredEvents) {
@@ -64,6 +68,7 @@ export async function prepareClockWrites(
     if (changedState) {
       transaction.set(getCollection(db, 'clockStates').doc(changedState.id), changedState);
     }
+    if (presence) writePresence(context, transaction, presence);
     return results;
   };
 }

@@ -11,6 +11,7 @@ import { appendAuditEntry } from '../audit/appendAuditEntry';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 import { commitWithNewAccount } from '../employees/commitWithNewAccount';
+import { writeInitialPresence } from '../presence/presenceWrites';
 
 interface NewCompany extends Pick<Company, 'name' | 'code' | 'timezone'> {
   administrator: Pick<Invitee, 'fullName' | 'email' | 'employeeNo'>;
@@ -30,6 +31,7 @@ export async function createCompany(
     id: companyId,
     allocateByCenter: false,
     locationPolicy: 'flag',
+    hasShiftBuckets: true,
   };
 
   return commitWithNewAccount(context, { idempotencyKey: companyId, email: identity.email }, (id) =>
@@ -44,6 +46,7 @@ export async function createCompany(
       transaction.create(companyReference, company);
       transaction.create(codeReference, { id: company.code, companyId });
       transaction.create(getCollection(db, 'employees').doc(id), administrator);
+      writeInitialPresence(context, transaction, administrator);
       appendAuditEntry({ ...context, caller: administrator }, transaction, {
         action: 'company_created',
         subjectName: company.name,

@@ -3,7 +3,7 @@ import {
   type CollectionRecords,
   parseStoredRecord,
 } from '@larkshift/domain/records/collectionSchemas';
-import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { createBatchLoader } from './createBatchLoader';
 
@@ -16,14 +16,19 @@ export type RecordBatch = <Name extends CollectionName>(
 
 const MAX_DOCUMENTS_PER_REQUEST = 300;
 
+interface DocumentKey {
+  db: Firestore;
+  path: string;
+}
+
 /** Resolves to undefined for a missing document. */
 const loadDocument = createBatchLoader(
   MAX_DOCUMENTS_PER_REQUEST,
-  async (reader: Firestore | Transaction, references: readonly DocumentReference[]) => {
-    const referencesByPath = new Map(references.map((reference) => [reference.path, reference]));
-    const snapshots = await reader.getAll(...referencesByPath.values());
+  async (reader: Firestore | Transaction, keys: readonly DocumentKey[]) => {
+    const distinctKeys = [...new Map(keys.map((key) => [key.path, key])).values()];
+    const snapshots = await reader.getAll(...distinctKeys.map(({ db, path }) => db.doc(path)));
     const fieldsByPath = new Map(snapshots.map((snapshot) => [snapshot.ref.path, snapshot.data()]));
-    return references.map(({ path }) => fieldsByPath.get(path));
+    return keys.map(({ path }) => fieldsByPath.get(path));
   },
 );
 
@@ -41,7 +46,7 @@ export async function loadRecordBatch(
   );
   const documents = await Promise.all(
     keys.map(({ collectionName, id }) =>
-      loadDocument(transaction ?? db, db.collection(collectionName).doc(id)),
+      loadDocument(transaction ?? db, { db, path: `${collectionName}/${id}` }),
     ),
   );
   return (collectionName) =>

@@ -5,16 +5,18 @@ import type { Query, Transaction } from 'firebase-admin/firestore';
 
 import { getCollection, listRecords } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { markPresenceStale } from '../presence/presenceWrites';
 
 /**
- * Only reads; the returned function writes the events, the WorkDay and the ClockState. Reading the
+ * Only reads; the returned function writes the events and the records that derive from them. Reading the
  * ClockState serializes the approval against the employee's clock events.
  */
 export async function prepareCorrectionApproval(
-  { db, now }: ServerContext,
+  context: ServerContext,
   transaction: Transaction,
   request: EmployeeRequest,
 ): Promise<() => void> {
+  const { db, now } = context;
   const clockEvents = getCollection(db, 'clockEvents');
   const rejectedClockEvents = getCollection(db, 'rejectedClockEvents');
   const stateReference = getCollection(db, 'clockStates').doc(request.employeeId);
@@ -51,5 +53,6 @@ export async function prepareCorrectionApproval(
     }
     transaction.set(getCollection(db, 'workDays').doc(workDay.id), workDay);
     if (state) transaction.set(stateReference, state);
+    markPresenceStale(context, transaction, request);
   };
 }

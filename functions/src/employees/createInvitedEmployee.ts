@@ -6,6 +6,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { appendAuditEntry } from '../audit/appendAuditEntry';
 import { getCollection } from '../core/collections';
 import type { CallerContext } from '../core/context';
+import { writeInitialPresence } from '../presence/presenceWrites';
 import { commitWithNewAccount } from './commitWithNewAccount';
 import { assertEmployeeNoUnused } from './employeeAssertions';
 import { getEmployeeAuditValues } from './getEmployeeAuditValues';
@@ -40,6 +41,7 @@ export function createInvitedEmployee(
       await assertEmployeeNoUnused(context, transaction, employee);
 
       transaction.create(employees.doc(id), employee);
+      writeInitialPresence(context, transaction, employee);
       if (manager) {
         transaction.update(employees.doc(manager.id), { reportIds: FieldValue.arrayUnion(id) });
       }

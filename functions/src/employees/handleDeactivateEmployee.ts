@@ -7,6 +7,8 @@ import { appendAuditEntry } from '../audit/appendAuditEntry';
 import { getCollection, listRecords } from '../core/collections';
 import type { CallerContext } from '../core/context';
 import { loadCompany, loadCompanyRecord } from '../core/loadRecords';
+import { markPresenceStale } from '../presence/presenceWrites';
+import { writeShiftChange } from '../shifts/writeShiftChange';
 import { assertNotLastHr } from './employeeAssertions';
 import { prepareReportRelease } from './prepareReportRelease';
 
@@ -44,7 +46,8 @@ export async function handleDeactivateEmployee(
       reportIds: [],
     });
     releaseReports();
-    for (const { id } of removedShifts) transaction.delete(getCollection(db, 'shifts').doc(id));
+    writeShiftChange(context, transaction, { before: removedShifts, after: [] });
+    markPresenceStale(context, transaction, { companyId: employee.companyId, employeeId });
 
     const subjectName = employee.fullName;
     appendAuditEntry(context, transaction, {

@@ -2,6 +2,7 @@ import { appendAuditEntry } from '../audit/appendAuditEntry';
 import { getCollection } from '../core/collections';
 import type { CallerContext } from '../core/context';
 import { loadCompanyRecord } from '../core/loadRecords';
+import { markPresenceStale } from '../presence/presenceWrites';
 
 export async function handleReactivateEmployee(
   context: CallerContext,
@@ -18,6 +19,7 @@ export async function handleReactivateEmployee(
       active: true,
       deactivatedAt: null,
     });
+    markPresenceStale(context, transaction, { companyId: employee.companyId, employeeId });
     appendAuditEntry(context, transaction, {
       action: 'employee_reactivated',
       subjectName: employee.fullName,

@@ -9,6 +9,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
+import { markPresenceStale } from '../presence/presenceWrites';
 import { sendRequestNotification } from './sendRequestNotification';
 
 interface LeaveChange {
@@ -49,6 +50,14 @@ export function writeLeaveChange(
     }
     return recounted;
   });
+
+  // Presence shows approved leave only. A revoked request is approved in its stored version.
+  const storedRequest = records.requests.find(({ id }) => id === changedRequest?.id);
+  const affectedRequests = changedRequest ? [storedRequest, changedRequest] : requests;
+  if (affectedRequests.some((request) => request?.status === 'approved')) {
+    const { companyId, id: employeeId } = employee;
+    markPresenceStale(context, transaction, { companyId, employeeId });
+  }
 
   // Written even when unchanged: the write serializes concurrent changes to one employee's leave.
   for (const balance of records.balances) {

@@ -1,13 +1,13 @@
 import type { ShiftCount, ShiftSelection } from '@larkshift/domain/shifts/contracts';
 
 import { appendAuditEntry } from '../audit/appendAuditEntry';
-import { getCollection } from '../core/collections';
 import type { CallerContext } from '../core/context';
 import { loadCompany, loadCompanyRecord } from '../core/loadRecords';
 import { assertMonthsOpen } from '../timesheets/closedMonths';
 import { describeShiftDates, describeShiftDetails } from './describeShifts';
 import { loadSelectedShifts } from './loadSchedule';
 import { notifyShiftChange } from './notifyShiftChange';
+import { writeShiftChange } from './writeShiftChange';
 
 export function handleDeleteShifts(
   context: CallerContext,
@@ -24,8 +24,7 @@ export function handleDeleteShifts(
       loadCompanyRecord(context, 'centers', shift.centerId),
     ]);
 
-    const collection = getCollection(context.db, 'shifts');
-    for (const { id } of selectedShifts) transaction.delete(collection.doc(id));
+    writeShiftChange(context, transaction, { before: selectedShifts, after: [] });
     notifyShiftChange(context, transaction, {
       changeId: selection.changeId,
       change: 'removed',

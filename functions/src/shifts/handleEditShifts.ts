@@ -1,22 +1,21 @@
 import type { ShiftCount, ShiftEdit } from '@larkshift/domain/shifts/contracts';
 
 import { appendAuditEntry } from '../audit/appendAuditEntry';
-import { getCollection } from '../core/collections';
 import type { CallerContext } from '../core/context';
 import { notifyShiftChange } from './notifyShiftChange';
 import { planShiftEdit } from './planShiftEdit';
+import { writeShiftChange } from './writeShiftChange';
 
 export function handleEditShifts(context: CallerContext, edit: ShiftEdit): Promise<ShiftCount> {
   return context.db.runTransaction(async (transaction) => {
-    const { employee, changedShifts, before, after } = await planShiftEdit(
+    const { employee, replacedShifts, changedShifts, before, after } = await planShiftEdit(
       context,
       transaction,
       edit,
     );
     if (changedShifts.length === 0) return { shiftCount: 0 };
 
-    const collection = getCollection(context.db, 'shifts');
-    for (const shift of changedShifts) transaction.set(collection.doc(shift.id), shift);
+    writeShiftChange(context, transaction, { before: replacedShifts, after: changedShifts });
     notifyShiftChange(context, transaction, {
       changeId: edit.changeId,
       change: 'edited',

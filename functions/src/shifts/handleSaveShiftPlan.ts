@@ -4,13 +4,13 @@ import type { Shift } from '@larkshift/domain/shifts/shift';
 import { getSevenDayRange } from '@larkshift/domain/shifts/weekCopy';
 
 import { appendAuditEntry } from '../audit/appendAuditEntry';
-import { getCollection } from '../core/collections';
 import type { CallerContext } from '../core/context';
 import { loadCompanyRecord } from '../core/loadRecords';
 import { describeShiftDates, describeShiftDetails } from './describeShifts';
 import { notifyShiftChange } from './notifyShiftChange';
 import { planEmployeeShifts } from './planEmployeeShifts';
 import { assertEmployeeActive, type PreparedPlan, prepareShiftPlan } from './prepareShiftPlan';
+import { writeShiftChange } from './writeShiftChange';
 
 function describePlan(
   { source, centers, timezone }: PreparedPlan,
@@ -41,8 +41,7 @@ function saveEmployeeShifts(
     const [firstShift] = shifts;
     if (isSaved || !firstShift) return shifts.length;
 
-    const collection = getCollection(context.db, 'shifts');
-    for (const shift of shifts) transaction.create(collection.doc(shift.id), shift);
+    writeShiftChange(context, transaction, { before: [], after: shifts });
     notifyShiftChange(context, transaction, { changeId: plan.changeId, change: 'added', shifts });
     appendAuditEntry(context, transaction, {
       subjectName: employee.fullName,

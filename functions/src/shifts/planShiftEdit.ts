@@ -28,6 +28,8 @@ interface EditPlan {
   employee: Employee;
   /** Omits the shifts that the edit leaves as they are, so a repeated edit changes nothing. */
   changedShifts: Shift[];
+  /** The stored versions of `changedShifts`. */
+  replacedShifts: Shift[];
   clashes: Clash[];
   before: AuditValues;
   after: AuditValues;
@@ -87,12 +89,13 @@ export async function planShiftEdit(
   const editedShifts = selectedShifts.map(applyEdit);
   const dates = [shift.date, ...editedShifts.map((editedShift) => editedShift.date)];
   await assertMonthsOpen(context, transaction, { companyId, dates });
+  const isChanged = (_shift: Shift, index: number): boolean =>
+    !isDeepStrictEqual(editedShifts[index], selectedShifts[index]);
 
   return {
     employee,
-    changedShifts: editedShifts.filter(
-      (editedShift, index) => !isDeepStrictEqual(editedShift, selectedShifts[index]),
-    ),
+    changedShifts: editedShifts.filter(isChanged),
+    replacedShifts: selectedShifts.filter(isChanged),
     clashes: await loadClashes(context, transaction, employee.id, editedShifts),
     before: {
       ...describeShiftDates(selectedShifts),

@@ -5,6 +5,7 @@ import { appendAuditEntry } from '../audit/appendAuditEntry';
 import { getCollection, listRecords } from '../core/collections';
 import type { CallerContext } from '../core/context';
 import { notifyShiftChange } from './notifyShiftChange';
+import { writeShiftChange } from './writeShiftChange';
 
 interface ShiftRemoval {
   date: string;
@@ -35,7 +36,7 @@ export async function prepareShiftRemoval(
     if (shifts.length === 0) return;
     const changeId = collection.doc().id;
     const shiftsByEmployee = groupByEmployee(shifts);
-    for (const shift of shifts) transaction.delete(collection.doc(shift.id));
+    writeShiftChange(context, transaction, { before: shifts, after: [] });
     for (const employeeShifts of shiftsByEmployee.values()) {
       notifyShiftChange(context, transaction, {
         changeId,

@@ -15,6 +15,8 @@ import { getQueryStatus, type QueryResult } from './queryResult';
 export function useFetchedQuery<Data>(
   queryKey: QueryKey,
   fetchData: (backend: Backend) => Promise<Data>,
+  /** For data that is known to change: the delay before the next fetch, or null for none. */
+  getRefetchDelayMs?: (data: Data) => number | null,
 ): QueryResult<Data> {
   const { backend } = useDependencies();
   const isOnline = useIsOnline();
@@ -22,6 +24,8 @@ export function useFetchedQuery<Data>(
     queryKey: ['fetched', ...queryKey],
     queryFn: () => fetchData(backend),
     enabled: useIsFocused(),
+    refetchInterval: ({ state }) =>
+      (state.status === 'success' && state.data && getRefetchDelayMs?.(state.data)) || false,
     retry: (failureCount, error) => failureCount === 0 && !(error instanceof ViolationError),
   });
   const hasFailed = isError && !isFetching;

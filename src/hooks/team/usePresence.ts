@@ -1,5 +1,6 @@
+import { getPresence } from '@larkshift/domain/presence/getPresence';
+import type { Presence } from '@larkshift/domain/presence/presence';
 import { groupByEmployee } from '@larkshift/domain/records/groupByEmployee';
-import { getPresence, type Presence } from '@larkshift/domain/shifts/getPresence';
 import { addDaysToDate } from '@larkshift/domain/time/calendarDates';
 
 import { buildRunningShiftsQuery } from '@/services/shifts.service';
@@ -10,11 +11,8 @@ import { useLiveQuery } from '../queries/useLiveQuery';
 import { useSession } from '../session/useSession';
 import { useNow, useToday } from '../time/useCurrentTime';
 
-/**
- * Live presence by employee id, of the given employees or, for HR, of the whole company. An
- * employee with no clock state, shift or leave has no entry.
- */
-export function usePresence(employeeIds?: string[]): QueryResult<Map<string, Presence>> {
+/** Live presence by employee id. An employee with no clock state, shift or leave has no entry. */
+export function usePresence(employeeIds: string[]): QueryResult<Map<string, Presence>> {
   const { company } = useSession();
   const now = useNow();
   const today = useToday();

@@ -1,24 +1,26 @@
-import { LISTED_PRESENCE_STATUSES } from '@larkshift/domain/shifts/getPresence';
+import { LISTED_PRESENCE_STATUSES } from '@larkshift/domain/presence/presence';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PresenceRow } from '@/components/screens/team/PresenceRow';
+import { PresenceRow } from '@/components/screens/admin/PresenceRow';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { Screen } from '@/components/ui/Screen';
+import { usePresenceList } from '@/hooks/admin/usePresenceList';
 import { mapQueryResult } from '@/hooks/queries/queryResult';
-import { useCompanyPresence } from '@/hooks/team/useCompanyPresence';
+import { useCenterNames } from '@/hooks/shifts/useCenterNames';
 
 export default function PresenceScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
   const status = LISTED_PRESENCE_STATUSES.find((value) => value === params.status) ?? 'working';
-  const sections = mapQueryResult(useCompanyPresence(), (groups) => {
-    const items = groups[status];
-    const detail = t('common.personCount', { count: items.length });
-    return [{ key: status, title: t(`team.presence.${status}`), detail, items }];
+  const getCenterName = useCenterNames();
+  const { result, loadMore } = usePresenceList(status);
+  const sections = mapQueryResult(result, ({ records, personCount }) => {
+    const detail = t('common.personCount', { count: personCount });
+    return [{ key: status, title: t(`team.presence.${status}`), detail, items: records }];
   });
 
   return (
@@ -26,7 +28,8 @@ export default function PresenceScreen(): ReactNode {
       <GroupedList
         result={sections}
         getKey={({ employeeId }) => employeeId}
-        renderRow={(entry) => <PresenceRow {...entry} />}
+        renderRow={(record) => <PresenceRow record={record} getCenterName={getCenterName} />}
+        onEndReached={loadMore}
         header={
           <ChipGroup
             options={LISTED_PRESENCE_STATUSES.map((value) => ({

@@ -1,7 +1,7 @@
 import {
   LISTED_PRESENCE_STATUSES,
   type ListedPresenceStatus,
-} from '@larkshift/domain/shifts/getPresence';
+} from '@larkshift/domain/presence/presence';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useCompanyPresence } from '@/hooks/team/useCompanyPresence';
+import { usePresenceSummary } from '@/hooks/admin/usePresenceSummary';
 import type { ColorName } from '@/styles/colors';
 import { spacing } from '@/styles/tokens';
 
@@ -56,18 +56,18 @@ export function PresenceCard(): ReactNode {
   const { t } = useTranslation();
   return (
     <QueryView
-      result={useCompanyPresence()}
+      result={usePresenceSummary()}
       skeleton={
         <Card accessible role="progressbar" aria-label={t('common.loading')}>
           <SkeletonBlock height={50} />
         </Card>
       }
     >
-      {(groups) => (
+      {({ counts }) => (
         <Card>
           <View style={styles.counts}>
             {LISTED_PRESENCE_STATUSES.map((status) => (
-              <PresenceCount key={status} status={status} count={groups[status].length} />
+              <PresenceCount key={status} status={status} count={counts[status]} />
             ))}
           </View>
         </Card>

@@ -2,7 +2,9 @@ import type { EmployeeRequest } from '@larkshift/domain/requests/employeeRequest
 
 import { i18n } from '@/i18n/i18n';
 
-export function describeLeave({ category, halfDay, status }: EmployeeRequest): string {
+type LeaveDetails = Pick<EmployeeRequest, 'category' | 'halfDay' | 'status'>;
+
+export function describeLeave({ category, halfDay, status }: LeaveDetails): string {
   return [
     i18n.t(`common.categories.${category}`),
     halfDay && i18n.t('shifts.halfDay'),

@@ -1,4 +1,4 @@
-import type { Presence } from '@larkshift/domain/shifts/getPresence';
+import type { Presence } from '@larkshift/domain/presence/presence';
 import { getDateMonth } from '@larkshift/domain/time/calendarDates';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';

@@ -29,7 +29,6 @@ export const team = {
     not_in: 'Nobody is late',
     on_leave: 'Nobody is on leave today',
   },
-  nameUnavailable: 'Name not available',
   updatesLive: 'This list updates as people clock in and out.',
   empty: {
     team: {

@@ -31,7 +31,6 @@ export const team: typeof en.team = {
     not_in: 'Nadie llega tarde',
     on_leave: 'Nadie está ausente hoy',
   },
-  nameUnavailable: 'Nombre no disponible',
   updatesLive: 'Esta lista se actualiza con cada fichaje.',
   empty: {
     team: {

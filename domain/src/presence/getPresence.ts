@@ -1,23 +1,14 @@
 import { type ClockState, getClockStatus } from '../clock/clockState';
 import type { EmployeeRequest } from '../requests/employeeRequest';
-import { findLeaveOnDate } from './findLeaveOnDate';
-import type { Shift } from './shift';
-import { sortShifts } from './sortShifts';
-
-/** The statuses that the HR home counts and lists. */
-export const LISTED_PRESENCE_STATUSES = ['working', 'on_break', 'not_in', 'on_leave'] as const;
-export type ListedPresenceStatus = (typeof LISTED_PRESENCE_STATUSES)[number];
-
-export type Presence =
-  | { status: 'working' | 'on_break'; clockInAt: number; centerId: string | null }
-  | { status: 'not_in' | 'starts_later'; shift: Shift }
-  | { status: 'on_leave'; leave: EmployeeRequest }
-  | { status: 'clocked_out' | 'off' };
+import { findLeaveOnDate } from '../shifts/findLeaveOnDate';
+import type { ShiftSummary } from '../shifts/shift';
+import { sortShifts } from '../shifts/sortShifts';
+import type { Presence } from './presence';
 
 interface PresenceInput {
   clockState: ClockState | null;
-  /** The employee's shifts and leave of yesterday and today. */
-  shifts: Shift[];
+  /** At least the employee's shifts and leave of yesterday and today. */
+  shifts: ShiftSummary[];
   requests: EmployeeRequest[];
   now: number;
   today: string;

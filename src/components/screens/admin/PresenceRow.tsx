@@ -1,4 +1,4 @@
-import type { PresenceEntry } from '@larkshift/domain/shifts/groupByPresence';
+import type { PresenceRecord } from '@larkshift/domain/presence/presenceRecord';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,21 +6,20 @@ import { useTranslation } from 'react-i18next';
 import { describeLeave } from '@/components/screens/shifts/describeLeave';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
-import { useLiveRecord } from '@/hooks/queries/useLiveQuery';
-import { useCenterNames } from '@/hooks/shifts/useCenterNames';
 import { useFormatters } from '@/hooks/time/useFormatters';
 
-/** Reads its own employee, so that a virtualized list reads only the rows near the screen. */
-export function PresenceRow({ employeeId, presence }: PresenceEntry): ReactNode {
+interface PresenceRowProps {
+  record: PresenceRecord;
+  getCenterName: (centerId: string | null) => string;
+}
+
+export function PresenceRow({ record, getCenterName }: PresenceRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime, formatTimeRange } = useFormatters();
-  const getCenterName = useCenterNames();
-  const { data: employee, status } = useLiveRecord('employees', employeeId);
-  const fullName =
-    employee?.fullName ?? t(status === 'loading' ? 'common.loading' : 'team.nameUnavailable');
+  const { employeeId, employeeName, presence } = record;
 
   const listDetails = (): string[] => {
-    switch (presence.status) {
+    switch (presence?.status) {
       case 'working':
       case 'on_break':
         return [
@@ -38,9 +37,8 @@ export function PresenceRow({ employeeId, presence }: PresenceEntry): ReactNode 
 
   return (
     <ListRow
-      leading={<Avatar fullName={employee?.fullName ?? ''} />}
-      title={fullName}
-      titleColor={employee ? 'text' : 'muted'}
+      leading={<Avatar fullName={employeeName} />}
+      title={employeeName}
       subtitle={listDetails().filter(Boolean).join(' · ')}
       onPress={() => router.push({ pathname: '/history', params: { employeeId } })}
     />
