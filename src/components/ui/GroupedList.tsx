@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { QueryResult } from '@/hooks/queries/queryResult';
+import { useDeferredResult } from '@/hooks/queries/useDeferredResult';
 import { createStyles } from '@/styles/theme';
 import { radius, spacing } from '@/styles/tokens';
 
@@ -50,7 +51,7 @@ function flattenSections<Item>(
 
 /** A virtualized list of Section-like cards, with its loading, empty, offline and error states. */
 export function GroupedList<Item>({
-  result,
+  result: currentResult,
   getKey,
   renderRow,
   header,
@@ -59,6 +60,7 @@ export function GroupedList<Item>({
   onEndReached,
 }: GroupedListProps<Item>): ReactNode {
   const styles = useStyles();
+  const result = useDeferredResult(currentResult);
   const sections = result.status === 'ready' ? (result.data ?? []) : [];
   return (
     <FlashList

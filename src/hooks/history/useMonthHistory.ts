@@ -1,5 +1,5 @@
 import type { Employee } from '@larkshift/domain/employees/employee';
-import { buildMonthContext, getWorkDayRange } from '@larkshift/domain/history/buildMonthContext';
+import { buildMonthCalendar, getWorkDayRange } from '@larkshift/domain/history/buildMonthContext';
 import type { MonthSummary } from '@larkshift/domain/history/monthSummary';
 import { summarizeMonth } from '@larkshift/domain/history/summarizeMonth';
 import { filterHolidaysByEmployee } from '@larkshift/domain/holidays/filterHolidaysByEmployee';
@@ -12,6 +12,7 @@ import { buildCorrectionsQuery, buildWorkDaysQuery } from '@/services/history.se
 
 import { useHolidays } from '../company/useCompanyRecords';
 import { combineQueryResults, mapQueryResult, type QueryResult } from '../queries/queryResult';
+import { useDeferredResult } from '../queries/useDeferredResult';
 import { useLiveQuery } from '../queries/useLiveQuery';
 import { useLeaveRequests } from '../requests/useLeaveRequests';
 import { useSession } from '../session/useSession';
@@ -35,13 +36,9 @@ export function useMonthHistory(employee: Employee, month: string): QueryResult<
   const isCurrentMonth = getDateMonth(useToday()) === month;
   const savedAs = isCurrentMonth && session.employee.id === employee.id ? 'history' : undefined;
   const range = getMonthRange(month);
-  const context = useMemo(
-    () => buildMonthContext({ month, timezone, now }),
-    [month, timezone, now],
-  );
 
   const closedTimesheet = useClosedTimesheet(employee, month);
-  const result = combineQueryResults({
+  const records = combineQueryResults({
     // The current month cannot be closed, so it does not wait for a status that is never saved.
     timesheet: isCurrentMonth
       ? { ...closedTimesheet, status: 'ready', data: null }
@@ -53,6 +50,15 @@ export function useMonthHistory(employee: Employee, month: string): QueryResult<
     holidays: useHolidays(getDateYear(range.startDate)),
   });
 
+  const result = useDeferredResult(records);
+  const hasData = result.data !== undefined;
+  // Slow to build, so it waits for the data and does not follow `now`.
+  const calendar = useMemo(
+    () => (hasData ? buildMonthCalendar(month, timezone) : null),
+    [hasData, month, timezone],
+  );
+  if (!calendar) return { ...result, data: undefined };
+
   return mapQueryResult(
     result,
     ({ timesheet, workDays, corrections, shifts, leave, holidays }) => ({
@@ -62,12 +68,15 @@ export function useMonthHistory(employee: Employee, month: string): QueryResult<
         .sort((first, second) => first.createdAt - second.createdAt),
       summary:
         timesheet?.summary ??
-        summarizeMonth(context, {
-          workDays,
-          shifts,
-          requests: [...leave, ...corrections],
-          holidays: filterHolidaysByEmployee(holidays, employee),
-        }),
+        summarizeMonth(
+          { ...calendar, now },
+          {
+            workDays,
+            shifts,
+            requests: [...leave, ...corrections],
+            holidays: filterHolidaysByEmployee(holidays, employee),
+          },
+        ),
     }),
   );
 }

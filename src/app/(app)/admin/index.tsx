@@ -11,11 +11,13 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useCompanyOverview } from '@/hooks/admin/useCompanyOverview';
 import { useCenters } from '@/hooks/company/useCompanyRecords';
 import { useSession } from '@/hooks/session/useSession';
+import { useIsFirstRender } from '@/hooks/useIsFirstRender';
 
 export default function AdminHomeScreen(): ReactNode {
   const { name } = useSession().company;
   const { data: overview, status } = useCompanyOverview();
   const [isSetupSkipped, setIsSetupSkipped] = useState(false);
+  const isFirstRender = useIsFirstRender();
   const remainingSteps = overview?.remainingSteps ?? [];
   const [nextStep] = remainingSteps;
   // The centers are saved on the phone, so a company that has one shows its links without a wait.
@@ -34,7 +36,7 @@ export default function AdminHomeScreen(): ReactNode {
   return (
     <Screen title={name}>
       <ScrollContent>
-        {status === 'loading' && !hasCenter ? (
+        {isFirstRender || (status === 'loading' && !hasCenter) ? (
           <Skeleton cardHeight={20} />
         ) : (
           <>
