@@ -1,10 +1,18 @@
 import { roundToMinutes } from '../time/durations';
 import type { ClockEvent, RejectedClockEvent } from './clockEvent';
-import { getWorkDayId, type WorkDay } from './workDay';
+import { getWorkDayId, type WorkDay, type WorkSession } from './workDay';
 import { appendToSessions, sortClockEvents, sumCompletedIntervals } from './workSessions';
 
 export function addWorkDayFlags(workDay: WorkDay, flags: WorkDay['flags']): WorkDay {
   return { ...workDay, flags: [...new Set([...workDay.flags, ...flags])].sort() };
+}
+
+/** Returns `sessions` with the fields that repeat their state for queries. */
+export function buildSessionFields(
+  sessions: WorkSession[],
+): Pick<WorkDay, 'sessions' | 'hasUnclosedSession' | 'unclosedExpiresAt'> {
+  const unclosedExpiresAt = sessions.find((session) => session.end === null)?.expiresAt ?? null;
+  return { sessions, hasUnclosedSession: unclosedExpiresAt !== null, unclosedExpiresAt };
 }
 
 /** Needs none of the day's earlier events, so recording an event does not have to read them. */
@@ -16,8 +24,7 @@ export function appendToWorkDay(workDay: WorkDay, event: ClockEvent): WorkDay {
     shiftId: workDay.shiftId ?? event.shiftId,
     workedMinutes: roundToMinutes(workedMs),
     breakMinutes: roundToMinutes(breakMs),
-    sessions,
-    hasUnclosedSession: sessions.some((session) => session.end === null),
+    ...buildSessionFields(sessions),
   };
 }
 
@@ -49,8 +56,7 @@ export function buildWorkDay({
     shiftId: null,
     workedMinutes: 0,
     breakMinutes: 0,
-    sessions: [],
-    hasUnclosedSession: false,
+    ...buildSessionFields([]),
     flags,
   };
   const countedEvents = events.filter((event) => event.supersededBy === null);

@@ -1,5 +1,6 @@
 // A rejected clock-out expires its session. If the session stayed open, the next clock-out would
 // count the time since the rejected one as work.
+import { buildSessionFields } from './buildWorkDay';
 import type { ClockEvent, RejectedClockEvent } from './clockEvent';
 import type { ClockState } from './clockState';
 import { MAX_JITTER_MS } from './clockTransitions';
@@ -36,7 +37,7 @@ export function applyExpiryToWorkDay(workDay: WorkDay, { start, expiresAt }: Ear
   const sessions = workDay.sessions.map((session) =>
     session.start >= start ? { ...session, expiresAt } : session,
   );
-  return { ...workDay, sessions };
+  return { ...workDay, ...buildSessionFields(sessions) };
 }
 
 /** Applies the last of `expiries` that covers `event`, and returns `event` itself if none does. */

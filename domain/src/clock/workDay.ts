@@ -31,6 +31,8 @@ export const workDaySchema = employeeRecordSchema.extend({
   sessions: z.array(workSessionSchema),
   /** True when a session has no clock-out. Stored so that month close can query for it. */
   hasUnclosedSession: z.boolean(),
+  /** The expiry of the first such session. Stored so that a query can leave out running ones. */
+  unclosedExpiresAt: instantSchema.nullable().default(null),
   flags: z.array(z.enum([...clockEventFlagSchema.options, 'rejected_events', 'corrected'])),
 });
 export type WorkDay = z.infer<typeof workDaySchema>;

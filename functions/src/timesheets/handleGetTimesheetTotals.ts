@@ -3,7 +3,7 @@ import { getMonthRange } from '@larkshift/domain/time/calendarDates';
 import { DAY_MS } from '@larkshift/domain/time/durations';
 import type { TimesheetTotals } from '@larkshift/domain/timesheets/contracts';
 import { getCompletedCloseId } from '@larkshift/domain/timesheets/payrollPeriod';
-import { AggregateField, type Query } from 'firebase-admin/firestore';
+import { AggregateField } from 'firebase-admin/firestore';
 
 import { getCollection } from '../core/collections';
 import type { CallerContext } from '../core/context';
@@ -11,16 +11,7 @@ import { loadCompany } from '../core/loadRecords';
 import { getMonthInterval } from './getMonthInterval';
 import { buildDateRangeQuery, getPeriodReference } from './monthQueries';
 import { sumLeaveMinutes } from './sumLeaveMinutes';
-import { applyScope, getCallerScope } from './timesheetScope';
-
-/** Firestore bills an aggregation as one read per 1,000 records. */
-async function aggregateQueries(
-  queries: Query<unknown>[],
-  total: AggregateField<number>,
-): Promise<number> {
-  const snapshots = await Promise.all(queries.map((query) => query.aggregate({ total }).get()));
-  return snapshots.reduce((sum, snapshot) => sum + snapshot.data().total, 0);
-}
+import { aggregateQueries, applyScope, getCallerScope } from './timesheetScope';
 
 async function countEmployedPeople(
   { db, caller }: CallerContext,

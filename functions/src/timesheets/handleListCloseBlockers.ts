@@ -3,7 +3,7 @@ import type { CloseBlockerList } from '@larkshift/domain/timesheets/contracts';
 import type { CallerContext } from '../core/context';
 import { loadCompany, loadCompanyRecord } from '../core/loadRecords';
 import { getMonthInterval } from './getMonthInterval';
-import { loadCloseBlockers } from './loadCloseBlockers';
+import { loadCloseBlockers, loadRunningMonthBlockers } from './loadCloseBlockers';
 
 const MAX_LISTED_BLOCKER_COUNT = 30;
 
@@ -11,13 +11,9 @@ export async function handleListCloseBlockers(
   context: CallerContext,
   { month }: { month: string },
 ): Promise<CloseBlockerList> {
-  const [{ timezone }, monthBlockers] = await Promise.all([
-    loadCompany(context, context.caller.companyId),
-    loadCloseBlockers(context, month),
-  ]);
-  // Until the month ends, a session in progress needs no attention.
+  const { timezone } = await loadCompany(context, context.caller.companyId);
   const hasEnded = context.now >= getMonthInterval(month, timezone).end;
-  const blockers = monthBlockers.filter(({ type }) => hasEnded || type !== 'open_session');
+  const blockers = await (hasEnded ? loadCloseBlockers : loadRunningMonthBlockers)(context, month);
 
   const namedBlockers = blockers.slice(0, MAX_LISTED_BLOCKER_COUNT).map(async (blocker) => {
     const { fullName } = await loadCompanyRecord(context, 'employees', blocker.employeeId);

@@ -1,5 +1,5 @@
 import type { Employee } from '@larkshift/domain/employees/employee';
-import type { Query, Transaction } from 'firebase-admin/firestore';
+import type { AggregateField, Query, Transaction } from 'firebase-admin/firestore';
 
 import { listRecords, streamRecords } from '../core/collections';
 
@@ -36,4 +36,13 @@ export async function loadScopedRecords<Model>(
   const loadRecords = async (scopedQuery: Query<Model>): Promise<Model[]> =>
     transaction ? listRecords(await transaction.get(scopedQuery)) : streamRecords(scopedQuery);
   return (await Promise.all(applyScope(query, scope).map(loadRecords))).flat();
+}
+
+/** Firestore bills an aggregation as one read per 1,000 records. */
+export async function aggregateQueries(
+  queries: Query<unknown>[],
+  total: AggregateField<number>,
+): Promise<number> {
+  const snapshots = await Promise.all(queries.map((query) => query.aggregate({ total }).get()));
+  return snapshots.reduce((sum, snapshot) => sum + snapshot.data().total, 0);
 }
