@@ -39,13 +39,14 @@ export async function loadClockRecords(
   const tapDates = taps.map(
     ({ at }) => resolveWorkDate({ at, shifts, timezone: company.timezone }).date,
   );
+  const tapDateIds = listDateRecordIds(tapDates);
   const batch = await loadRecordBatch(
     db,
     {
       clockStates: [employeeId],
       clockEvents: tapIds,
       rejectedClockEvents: tapIds,
-      ...listDateRecordIds(tapDates),
+      ...tapDateIds,
     },
     transaction,
   );
@@ -58,7 +59,11 @@ export async function loadClockRecords(
     ...(continuesSession && state?.openSession ? [state.openSession.workDate] : []),
     ...storedResults.flatMap(({ status, event }) => (status === 'rejected' ? event.workDate : [])),
   ].filter((date) => !tapDates.includes(date));
-  const sessionBatch = await loadRecordBatch(db, listDateRecordIds(sessionDates), transaction);
+  const sessionIds = listDateRecordIds(sessionDates);
+  const payrollPeriods = sessionIds.payrollPeriods.filter(
+    (id) => !tapDateIds.payrollPeriods.includes(id),
+  );
+  const sessionBatch = await loadRecordBatch(db, { ...sessionIds, payrollPeriods }, transaction);
 
   const workDays = [...batch('workDays'), ...sessionBatch('workDays')];
   const closedMonths = selectClosedMonths([

@@ -43,7 +43,7 @@ export async function loadClockSettings(
   const { db, caller: employee } = context;
   const clockIns = taps.filter((tap) => tap.type === 'in');
   const shiftLookup = { employeeId: employee.id, times: taps.map(({ at }) => at) };
-  // One request, so the buckets are read before the company says whether they are complete.
+  // Both reads share one request. bucketShifts is unused when hasShiftBuckets is false.
   const [batch, bucketShifts] = await Promise.all([
     loadRecordBatch(db, {
       companies: [employee.companyId],

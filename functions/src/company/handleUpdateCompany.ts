@@ -7,7 +7,7 @@ import { appendAuditEntry } from '../audit/appendAuditEntry';
 import { getCollection } from '../core/collections';
 import type { CallerContext } from '../core/context';
 import { loadCompany } from '../core/loadRecords';
-import { moveToTimezone } from './moveToTimezone';
+import { prepareTimezoneChange } from './prepareTimezoneChange';
 
 function getAuditValues({
   name,
@@ -30,7 +30,13 @@ export async function handleUpdateCompany(
     if (!values) return;
 
     if (company.timezone !== previous.timezone) {
-      await moveToTimezone(context, transaction, previous, company.timezone);
+      const moveShifts = await prepareTimezoneChange(
+        context,
+        transaction,
+        previous,
+        company.timezone,
+      );
+      moveShifts();
     }
     transaction.set(getCollection(db, 'companies').doc(company.id), company);
     appendAuditEntry(context, transaction, {

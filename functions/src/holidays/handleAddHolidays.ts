@@ -35,9 +35,10 @@ export function handleAddHolidays(
     const holidays = [...scope.storedHolidays, ...newHolidays];
     const relatedWrites = await Promise.all([
       prepareHolidayRecount(context, transaction, { changedHolidays: newHolidays, holidays }),
-      ...(removeShifts ? newHolidays : []).map(({ date, name }) =>
-        prepareShiftRemoval(context, transaction, { date, centerId, subjectName: name }),
-      ),
+      prepareShiftRemoval(context, transaction, {
+        holidays: removeShifts ? newHolidays : [],
+        centerId,
+      }),
     ]);
 
     for (const holiday of newHolidays) {

@@ -12,27 +12,37 @@ async function loadSummary(
 ): Promise<PresenceSummary> {
   const countRecords = async (query: Query<PresenceRecord>): Promise<number> =>
     (await transaction.get(query.count())).data().count;
-  const loadFirst = async (query: Query<PresenceRecord>): Promise<PresenceRecord | undefined> =>
-    listRecords(await transaction.get(query.limit(1)))[0];
+  const loadFirstRecord = async (
+    query: Query<PresenceRecord>,
+  ): Promise<PresenceRecord | undefined> => listRecords(await transaction.get(query.limit(1)))[0];
 
   const presences = getCollection(db, 'presences').where('companyId', '==', caller.companyId);
-  const notIn = presences.where('status', '==', 'not_in');
-  const [working, onBreak, overdue, onLeave, lastUpdated, nextDue, nextStale] = await Promise.all([
+  const notInQuery = presences.where('status', '==', 'not_in');
+  const [workingCount, onBreakCount, notInCount, onLeaveCount, ...records] = await Promise.all([
     countRecords(presences.where('status', '==', 'working')),
     countRecords(presences.where('status', '==', 'on_break')),
-    countRecords(notIn.where('sortAt', '<=', new Date(now))),
+    countRecords(notInQuery.where('sortAt', '<=', new Date(now))),
     countRecords(presences.where('status', '==', 'on_leave')),
-    loadFirst(presences.orderBy('updatedAt', 'desc')),
-    loadFirst(notIn.where('sortAt', '>', new Date(now))),
+    loadFirstRecord(presences.orderBy('updatedAt', 'desc')),
+    loadFirstRecord(notInQuery.where('sortAt', '>', new Date(now))),
     // The filter excludes null, which would sort first.
-    loadFirst(presences.where('staleAt', '>=', new Date(0))),
+    loadFirstRecord(presences.where('staleAt', '>=', new Date(0))),
   ]);
+  const [lastUpdatedRecord, nextDueRecord, nextStaleRecord] = records;
 
-  const nextChangeAt = Math.min(nextDue?.sortAt ?? Infinity, nextStale?.staleAt ?? Infinity);
+  const nextChangeAt = Math.min(
+    nextDueRecord?.sortAt ?? Infinity,
+    nextStaleRecord?.staleAt ?? Infinity,
+  );
   return {
-    counts: { working, on_break: onBreak, not_in: overdue, on_leave: onLeave },
+    counts: {
+      working: workingCount,
+      on_break: onBreakCount,
+      not_in: notInCount,
+      on_leave: onLeaveCount,
+    },
     countedAt: now,
-    lastUpdatedAt: lastUpdated?.updatedAt ?? 0,
+    lastUpdatedAt: lastUpdatedRecord?.updatedAt ?? 0,
     nextChangeAt: Number.isFinite(nextChangeAt) ? nextChangeAt : null,
   };
 }

@@ -6,7 +6,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { getCollection } from '../core/collections';
 import type { ServerContext } from '../core/context';
 
-/** Firestore sets `updatedAt`, so that it follows the order of commits across instances. */
+/** Firestore sets `updatedAt`, so that it does not depend on the clock of a function instance. */
 export function writePresence(
   { db }: ServerContext,
   transaction: Transaction,

@@ -38,7 +38,7 @@ function listStaleIds({ db, caller, now }: CallerContext): Promise<string[]> {
   return listIds(presences.where('staleAt', '<=', new Date(now)));
 }
 
-/** Reading each source in the transaction serializes the rebuild against any change to it. */
+/** Reading the employees' records in the transaction serializes the rebuild against their changes. */
 function rebuildPresences(context: CallerContext, company: Company, ids: string[]): Promise<void> {
   const { db } = context;
   return db.runTransaction(async (transaction) => {

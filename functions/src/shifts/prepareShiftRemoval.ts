@@ -8,46 +8,48 @@ import { notifyShiftChange } from './notifyShiftChange';
 import { writeShiftChange } from './writeShiftChange';
 
 interface ShiftRemoval {
-  date: string;
+  /** `name` is the subject of that date's audit entry. */
+  holidays: { date: string; name: string }[];
   /** Null removes the shifts of every center. */
   centerId: string | null;
-  /** The audit entry's subject, such as the name of the holiday. */
-  subjectName: string;
 }
 
 /**
- * Reads the shifts that start on `date`, and returns the function that deletes them, notifies
- * their employees and appends the audit entry. The caller asserts that the month is open.
+ * Reads the shifts that start on the holidays, and returns the function that deletes them, notifies
+ * each employee once and appends the audit entries. The caller asserts that the months are open.
  */
 export async function prepareShiftRemoval(
   context: CallerContext,
   transaction: Transaction,
-  { date, centerId, subjectName }: ShiftRemoval,
+  { holidays, centerId }: ShiftRemoval,
 ): Promise<() => void> {
   const collection = getCollection(context.db, 'shifts');
-  const dateQuery = collection
-    .where('companyId', '==', context.caller.companyId)
-    .where('date', '==', date);
-  const shifts = listRecords(
-    await transaction.get(centerId ? dateQuery.where('centerId', '==', centerId) : dateQuery),
+  const companyQuery = collection.where('companyId', '==', context.caller.companyId);
+  const query = centerId ? companyQuery.where('centerId', '==', centerId) : companyQuery;
+  const snapshots = await Promise.all(
+    holidays.map(({ date }) => transaction.get(query.where('date', '==', date))),
   );
+  const shifts = snapshots.flatMap(listRecords);
 
   return () => {
-    if (shifts.length === 0) return;
-    const changeId = collection.doc().id;
-    const shiftsByEmployee = groupByEmployee(shifts);
     writeShiftChange(context, transaction, { before: shifts, after: [] });
-    for (const employeeShifts of shiftsByEmployee.values()) {
+    const changeId = collection.doc().id;
+    for (const employeeShifts of groupByEmployee(shifts).values()) {
       notifyShiftChange(context, transaction, {
         changeId,
         change: 'removed',
         shifts: employeeShifts,
       });
     }
-    appendAuditEntry(context, transaction, {
-      action: 'shifts_deleted',
-      subjectName,
-      before: { date, shiftCount: shifts.length, employeeCount: shiftsByEmployee.size },
-    });
+    for (const { date, name } of holidays) {
+      const dateShifts = shifts.filter((shift) => shift.date === date);
+      if (dateShifts.length === 0) continue;
+      const employeeCount = groupByEmployee(dateShifts).size;
+      appendAuditEntry(context, transaction, {
+        action: 'shifts_deleted',
+        subjectName: name,
+        before: { date, shiftCount: dateShifts.length, employeeCount },
+      });
+    }
   };
 }

@@ -12,8 +12,8 @@ function buildUnclosedDaysQuery({ db }: CallerContext, month: string): Query<Wor
   return monthDays.where('hasUnclosedSession', '==', true);
 }
 
-/** Selects at least the days with an expired session, and if possible not those still running. */
-async function selectExpiredDaysQuery(
+/** Reads two counts. The query selects the expired days, or all unclosed ones if it cannot. */
+async function resolveExpiredDaysQuery(
   context: CallerContext,
   month: string,
 ): Promise<Query<WorkDay>> {
@@ -62,6 +62,10 @@ export async function loadRunningMonthBlockers(
   context: CallerContext,
   month: string,
 ): Promise<CloseBlocker[]> {
-  const blockers = await loadBlockers(context, month, await selectExpiredDaysQuery(context, month));
+  const blockers = await loadBlockers(
+    context,
+    month,
+    await resolveExpiredDaysQuery(context, month),
+  );
   return blockers.filter(({ type }) => type !== 'open_session');
 }

@@ -2,7 +2,7 @@ import {
   getPresenceSummaryContract,
   type PresenceSummary,
 } from '@larkshift/domain/presence/contracts';
-import { SECOND_MS } from '@larkshift/domain/time/durations';
+import { getRefetchDelayMs } from '@larkshift/domain/presence/getRefetchDelayMs';
 
 import { callFunction } from '@/services/callFunction';
 import { buildLastPresenceUpdateQuery } from '@/services/presence.service';
@@ -12,9 +12,6 @@ import { useFetchedQuery } from '../queries/useFetchedQuery';
 import { useLiveQuery } from '../queries/useLiveQuery';
 import { useSession } from '../session/useSession';
 
-/** A burst of clock-ins causes one fetch per this period. */
-const MIN_REFETCH_DELAY_MS = SECOND_MS;
-
 /**
  * For HR: the number of people in each status. Firestore has no listener for a count, so the counts
  * are fetched again when any record changes, and at the instant that the server names.
@@ -23,15 +20,10 @@ export function usePresenceSummary(): QueryResult<PresenceSummary> {
   const lastUpdate = useLiveQuery(buildLastPresenceUpdateQuery(useSession().company.id));
   const updatedAt = lastUpdate.data?.[0]?.updatedAt ?? 0;
 
-  const getRefetchDelayMs = (summary: PresenceSummary): number | null => {
-    if (updatedAt > summary.lastUpdatedAt) return MIN_REFETCH_DELAY_MS;
-    if (summary.nextChangeAt === null) return null;
-    return Math.max(summary.nextChangeAt - summary.countedAt, MIN_REFETCH_DELAY_MS);
-  };
   const summary = useFetchedQuery(
     ['presenceSummary'],
     (backend) => callFunction(backend, getPresenceSummaryContract, {}),
-    getRefetchDelayMs,
+    (data) => getRefetchDelayMs(data, updatedAt),
   );
   // Without the listener the counts would stop following changes, so its failure is shown too.
   return mapQueryResult(combineQueryResults({ summary, lastUpdate }), (data) => data.summary);

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@larkshift/domain/time/durations';
 import { ViolationError } from '@larkshift/domain/violations/violation';
 import { type QueryKey, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
@@ -7,6 +8,8 @@ import type { Backend } from '@/ports/backend';
 import { useDependencies } from '../useDependencies';
 import { useIsOnline } from '../useIsOnline';
 import { getQueryStatus, type QueryResult } from './queryResult';
+
+const FAILURE_REFETCH_DELAY_MS = 15 * SECOND_MS;
 
 /**
  * For data that has no listener: a callable's result or a count. It is fetched again when its
@@ -24,8 +27,11 @@ export function useFetchedQuery<Data>(
     queryKey: ['fetched', ...queryKey],
     queryFn: () => fetchData(backend),
     enabled: useIsFocused(),
-    refetchInterval: ({ state }) =>
-      (state.status === 'success' && state.data && getRefetchDelayMs?.(state.data)) || false,
+    refetchInterval: ({ state }) => {
+      if (!getRefetchDelayMs || state.error instanceof ViolationError) return false;
+      if (state.status === 'error') return FAILURE_REFETCH_DELAY_MS;
+      return state.data === undefined ? false : (getRefetchDelayMs(state.data) ?? false);
+    },
     retry: (failureCount, error) => failureCount === 0 && !(error instanceof ViolationError),
   });
   const hasFailed = isError && !isFetching;

@@ -12,7 +12,7 @@ import {
 } from '../../../dev/fixtures/records';
 import { recordClockEvents } from '../../../functions/src/clock';
 import { getTimezoneAtHour } from '../../support/getTimezoneAtHour';
-import { sendClockEvents } from '../../support/recordClockDay';
+import { recordClockDay, sendClockEvents } from '../../support/recordClockDay';
 import { runCallable } from '../../support/serverRecords';
 
 test.each([0, 60])('a tap costs the same after %i earlier sessions', async (sessionCount) => {
@@ -61,4 +61,15 @@ test.each([0, 60])('a tap costs the same after %i earlier sessions', async (sess
 
   expect(await countTapOperations(buildClockIn(now))).toEqual({ readCount: 10, writeCount: 4 });
   expect(await countTapOperations({ type: 'out' })).toEqual({ readCount: 11, writeCount: 4 });
+});
+
+test('a clock-out on the date after its clock-in costs one more read', async () => {
+  const employee = await createTestEmployee(await createTestCompany());
+  await recordClockDay(employee, [{ type: 'in', at: Date.parse('2027-03-10T20:00+01:00') }]);
+  const clockOut = { type: 'out', at: Date.parse('2027-03-11T02:00+01:00') };
+  // The callable's wrapper adds the read of the caller.
+  expect(await countOperations(() => recordClockDay(employee, [clockOut]))).toEqual({
+    readCount: 11,
+    writeCount: 4,
+  });
 });

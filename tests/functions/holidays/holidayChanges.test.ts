@@ -103,6 +103,19 @@ describe('adding', () => {
     expect(await findCompanyRecords('shifts')).toHaveLength(expectedCount);
   });
 
+  test('notifies a person once when several holidays remove their shifts', async () => {
+    const dates = ['2027-03-19', '2027-03-26'];
+    for (const date of dates) {
+      const times = { start: Date.parse(`${date}T08:00Z`), end: Date.parse(`${date}T16:00Z`) };
+      await createTestShift(company, { employeeId: employee.id, centerId: center.id, ...times });
+    }
+    const holidays = dates.map((date) => ({ date, name: 'Local holiday' }));
+    await addHoliday({ holidays, removeShifts: true });
+    expect(await findCompanyRecords('notifications')).toMatchObject([
+      { content: { change: 'removed', startDate: '2027-03-19' } },
+    ]);
+  });
+
   test('logs the date and the center', async () => {
     await addHoliday({ centerId: center.id });
     expect(await findCompanyRecords('auditLog')).toMatchObject([

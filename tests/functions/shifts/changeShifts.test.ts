@@ -193,7 +193,10 @@ test("prepareShiftRemoval deletes a date's shifts at one center only", async () 
   const evening = { startTime: '18:00', endTime: '20:00' };
   const otherShift = await createDayShift({ ...fixture, center }, '2027-03-01', evening);
   const context = createCallerContext(fixture.hr);
-  const removal = { date: '2027-03-01', centerId: fixture.center.id, subjectName: 'Carnival' };
+  const removal = {
+    holidays: [{ date: '2027-03-01', name: 'Carnival' }],
+    centerId: fixture.center.id,
+  };
 
   await context.db.runTransaction(async (transaction) => {
     const removeShifts = await prepareShiftRemoval(context, transaction, removal);

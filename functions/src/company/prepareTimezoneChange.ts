@@ -30,13 +30,13 @@ async function loadUpcomingShifts(
   return listRecords(snapshot);
 }
 
-/** The shifts from today on keep their dates and wall-clock times. It reads, then writes. */
-export async function moveToTimezone(
+/** Only reads; the returned function moves the shifts from today on, at their wall-clock times. */
+export async function prepareTimezoneChange(
   context: CallerContext,
   transaction: Transaction,
   company: Company,
   timezone: string,
-): Promise<void> {
+): Promise<() => void> {
   const shifts = await loadUpcomingShifts(context, transaction, company);
   const leave = listRecords(await transaction.get(buildPresenceLeaveQuery(context, company)));
 
@@ -44,7 +44,9 @@ export async function moveToTimezone(
     ...shift,
     ...moveIntervalToTimezone(shift, company.timezone, timezone),
   }));
-  writeShiftChange(context, transaction, { before: shifts, after: movedShifts });
-  // Leave starts and ends at midnight, which the timezone moves.
-  for (const request of leave) markPresenceStale(context, transaction, request);
+  return () => {
+    writeShiftChange(context, transaction, { before: shifts, after: movedShifts });
+    // Leave starts and ends at midnight, which the timezone moves.
+    for (const request of leave) markPresenceStale(context, transaction, request);
+  };
 }
