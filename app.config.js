@@ -6,7 +6,7 @@ const { version } = require('./package.json');
 const BRAND_COLOR = '#0A5FE0';
 const APP_ID = 'com.larkshift.app';
 /** Both stores refuse an upload that does not raise this number. */
-const BUILD_NUMBER = 2;
+const BUILD_NUMBER = 3;
 
 /** Relative to the project root, because dev/phone uses this configuration from its own directory. */
 function createAssetResolver(projectRoot) {
